@@ -1,0 +1,3 @@
+export * from './comparison';
+export * from './count-days';
+export * from './fisher-exact';

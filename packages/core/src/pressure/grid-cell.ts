@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+export const GRID_STEP_DEGREES = 0.25;
+
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+/** The centre of a 0.25° model cell. The antimeridian is always -180. */
+export const gridCellSchema = z.strictObject({
+  lat: z.number().min(-90).max(90).multipleOf(GRID_STEP_DEGREES),
+  lon: z.number().min(-180).lt(180).multipleOf(GRID_STEP_DEGREES),
+});
+export type GridCell = z.infer<typeof gridCellSchema>;
+
+function snapDegrees(degrees: number): number {
+  // Adding 0 converts -0 to 0.
+  return Math.round(degrees / GRID_STEP_DEGREES) * GRID_STEP_DEGREES + 0;
+}
+
+/** Returns the cell nearest to a latitude in [-90, 90] and a longitude in [-180, 180]. */
+export function snapToGrid({ lat, lon }: Coordinates): GridCell {
+  const snappedLon = snapDegrees(lon);
+  return { lat: snapDegrees(lat), lon: snappedLon === 180 ? -180 : snappedLon };
+}
+
+export function getCellKey({ lat, lon }: GridCell): string {
+  return `${lat},${lon}`;
+}
+
+export function isSameCell(first: GridCell, second: GridCell): boolean {
+  return first.lat === second.lat && first.lon === second.lon;
+}

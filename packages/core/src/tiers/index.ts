@@ -1,0 +1,2 @@
+export * from './tier-limits';
+export * from './cached-entitlement';

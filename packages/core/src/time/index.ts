@@ -1,0 +1,4 @@
+export * from './clock';
+export * from './durations';
+export * from './local-date';
+export * from './time-zone';

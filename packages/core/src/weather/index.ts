@@ -1,0 +1,2 @@
+export * from './pressure-response';
+export * from './staleness';
