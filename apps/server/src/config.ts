@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+export type Environment = Record<string, string | undefined>;
+
+/** A failure that the operator can fix. Entry points print its message without a stack trace. */
+export class StartupError extends Error {}
+
+/** Parses environment variables, treating an empty one as unset. The error names variables, never their values. */
+export function parseEnvironment<T>(schema: z.ZodType<T>, environment: Environment): T {
+  const result = schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')), {
+    error: (issue) => (issue.input === undefined ? 'Required, but not set' : undefined),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+  throw new StartupError(`Invalid configuration. ${problems.join('. ')}.`);
+}
+
+export const portSchema = z.coerce.number().int().min(0).max(65_535);
+
+const serverConfigSchema = z
+  .object({
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected postgres://user:password@host:port/database'),
+    JWT_SECRET: z.string().min(32),
+    HOST: z.string().default('0.0.0.0'),
+    PORT: portSchema.default(3000),
+    RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+  })
+  .transform((variables) => ({
+    databaseUrl: variables.DATABASE_URL,
+    jwtSecret: variables.JWT_SECRET,
+    host: variables.HOST,
+    port: variables.PORT,
+    rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
+  }));
+export type ServerConfig = z.infer<typeof serverConfigSchema>;
+
+export function readServerConfig(environment: Environment): ServerConfig {
+  return parseEnvironment(serverConfigSchema, environment);
+}

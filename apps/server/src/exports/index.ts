@@ -1,0 +1,5 @@
+import type { FeatureContext, ServerFeature } from '../feature';
+
+export function createExportsFeature(_context: FeatureContext): ServerFeature {
+  return {};
+}

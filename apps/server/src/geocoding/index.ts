@@ -1,0 +1,5 @@
+import type { FeatureContext, ServerFeature } from '../feature';
+
+export function createGeocodingFeature(_context: FeatureContext): ServerFeature {
+  return {};
+}
