@@ -1,0 +1,5 @@
+import type { BackgroundRefresh } from '../interfaces/background-refresh';
+
+export function createBackgroundRefresh(): BackgroundRefresh {
+  return {};
+}

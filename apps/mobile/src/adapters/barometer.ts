@@ -1,0 +1,5 @@
+import type { Barometer } from '../interfaces/barometer';
+
+export function createBarometer(): Barometer {
+  return {};
+}

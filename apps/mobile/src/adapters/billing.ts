@@ -1,0 +1,5 @@
+import type { Billing } from '../interfaces/billing';
+
+export function createBilling(): Billing {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileSharer } from '../interfaces/file-sharer';
+
+export function createFileSharer(): FileSharer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Geolocation } from '../interfaces/geolocation';
+
+export function createGeolocation(): Geolocation {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HealthReader } from '../interfaces/health-reader';
+
+export function createHealthReader(): HealthReader {
+  return {};
+}

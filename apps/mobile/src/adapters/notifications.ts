@@ -1,0 +1,5 @@
+import type { Notifications } from '../interfaces/notifications';
+
+export function createNotifications(): Notifications {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Printer } from '../interfaces/printer';
+
+export function createPrinter(): Printer {
+  return {};
+}

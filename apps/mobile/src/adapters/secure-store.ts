@@ -1,0 +1,5 @@
+import type { SecureStore } from '../interfaces/secure-store';
+
+export function createSecureStore(): SecureStore {
+  return {};
+}

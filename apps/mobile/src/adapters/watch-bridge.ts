@@ -1,0 +1,5 @@
+import type { WatchBridge } from '../interfaces/watch-bridge';
+
+export function createWatchBridge(): WatchBridge {
+  return {};
+}

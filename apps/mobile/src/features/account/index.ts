@@ -1,0 +1,13 @@
+export function AccountScreen(): null {
+  return null;
+}
+
+export function AccountSettingsRow(): null {
+  return null;
+}
+
+export function KeepLogsSafeCard(): null {
+  return null;
+}
+
+export function useAutomaticSync(): void {}

@@ -1,0 +1,3 @@
+export function DoctorSummaryScreen(): null {
+  return null;
+}

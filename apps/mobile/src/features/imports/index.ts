@@ -1,0 +1,7 @@
+export function ImportScreen(): null {
+  return null;
+}
+
+export function ImportFileRow(): null {
+  return null;
+}

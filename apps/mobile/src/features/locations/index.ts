@@ -1,0 +1,9 @@
+export function LocationsScreen(): null {
+  return null;
+}
+
+export function LocationSearchScreen(): null {
+  return null;
+}
+
+export function useDeviceLocationTracking(): void {}

@@ -1,0 +1,7 @@
+export function MonthlyReviewScreen(): null {
+  return null;
+}
+
+export function HealthDataSettingsRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PeriodLogScreen(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function ReportScreen(): null {
+  return null;
+}
+
+export function CountDaysScreen(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function SettingsScreen(): null {
+  return null;
+}
+
+export function AboutScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WarningScreen(): null {
+  return null;
+}

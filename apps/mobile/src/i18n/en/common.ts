@@ -1,0 +1,24 @@
+export const common = {
+  appName: 'Pressure Log',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  loading: 'Loading…',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  tomorrow: 'Tomorrow',
+  pro: 'Pro',
+  seePro: 'See Pro',
+  currentLocation: 'Current location',
+  listSeparator: ', ',
+  saveFailed: 'That change was not saved. Check that your phone has free space, then try again.',
+  storageError: {
+    title: 'Your logs could not be opened',
+    message:
+      'Nothing has been changed or deleted. Try again. If this keeps happening, restart your phone and update the app.',
+  },
+};

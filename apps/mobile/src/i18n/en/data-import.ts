@@ -1,0 +1,3 @@
+export const dataImport = {
+  title: 'Import a diary',
+};

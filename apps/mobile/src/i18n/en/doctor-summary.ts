@@ -1,0 +1,3 @@
+export const doctorSummary = {
+  title: 'Doctor summary',
+};

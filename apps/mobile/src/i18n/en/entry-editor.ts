@@ -1,0 +1,3 @@
+export const entryEditor = {
+  title: 'Log details',
+};

@@ -1,0 +1,23 @@
+import { VOCABULARY } from '@pressure-log/core/vocabulary';
+
+export { account } from './account';
+export { alerts } from './alerts';
+export { backup } from './backup';
+export { billing } from './billing';
+export { common } from './common';
+export { companions } from './companions';
+export { dataExport } from './data-export';
+export { dataImport } from './data-import';
+export { diary } from './diary';
+export { doctorSummary } from './doctor-summary';
+export { entryEditor } from './entry-editor';
+export { graph } from './graph';
+export { locations } from './locations';
+export { monthlyReview } from './monthly-review';
+export { onboarding } from './onboarding';
+export { periodLog } from './period-log';
+export { report } from './report';
+export { settings } from './settings';
+export { today } from './today';
+export { warning } from './warning';
+export const vocabulary = VOCABULARY.en;

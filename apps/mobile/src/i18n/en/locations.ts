@@ -1,0 +1,4 @@
+export const locations = {
+  title: 'Locations',
+  searchTitle: 'Find a place',
+};

@@ -1,0 +1,3 @@
+export const monthlyReview = {
+  title: 'Monthly review',
+};

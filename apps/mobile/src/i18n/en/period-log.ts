@@ -1,0 +1,3 @@
+export const periodLog = {
+  title: 'Period log',
+};

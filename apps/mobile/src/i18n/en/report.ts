@@ -1,0 +1,4 @@
+export const report = {
+  title: 'Report',
+  daysTitle: 'Day by day',
+};

@@ -1,0 +1,3 @@
+export const warning = {
+  title: 'Warning signs',
+};

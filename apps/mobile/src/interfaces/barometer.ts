@@ -1,0 +1,1 @@
+export type Barometer = object;

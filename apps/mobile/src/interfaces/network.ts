@@ -1,0 +1,5 @@
+export interface Network {
+  fetch(url: string, options: RequestInit): Promise<Response>;
+  /** Reports the current state and then each change. Returns the function that unsubscribes. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}

@@ -1,0 +1,144 @@
+import type { Entry, EntryFields } from '@pressure-log/core/entries';
+import { compareLocations, type Location, type LocationFields } from '@pressure-log/core/locations';
+import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '@pressure-log/core/settings';
+import { areRecordsEqual, editRecord, syncRecordSchema, type SyncRecord } from '@pressure-log/core/sync';
+import type { Clock } from '@pressure-log/core/time';
+import { v4 as createUuid } from 'uuid';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { RecordStore, StoredRecord } from './record-store';
+
+export type DiaryEntry = Entry & Omit<StoredRecord, 'record'>;
+
+/** Each property keeps its identity until it changes. */
+export interface DiaryState {
+  /** Newest first. */
+  entries: readonly DiaryEntry[];
+  /** The current location first. */
+  locations: readonly Location[];
+  settings: Settings;
+}
+
+const EMPTY_STATE: DiaryState = { entries: [], locations: [], settings: DEFAULT_SETTINGS };
+
+function compareEntries(first: Entry, second: Entry): number {
+  return second.loggedFor - first.loggedFor || second.createdAt - first.createdAt || (first.id < second.id ? -1 : 1);
+}
+
+function applyChanges(state: DiaryState, changedItems: readonly StoredRecord[]): DiaryState {
+  const changedIds = new Set(changedItems.map((item) => item.record.id));
+  const entries: DiaryEntry[] = [];
+  const locations: Location[] = [];
+  let { settings } = state;
+  for (const { record, pendingSync, rejectionCode } of changedItems) {
+    if (record.type === 'entry') entries.push({ id: record.id, pendingSync, rejectionCode, ...record.fields });
+    else if (record.type === 'location') locations.push({ id: record.id, ...record.fields });
+    else if (record.type === 'settings') settings = record.fields;
+  }
+  function replaceItems<T extends { id: string }>(
+    current: readonly T[],
+    changed: T[],
+    compare: (first: T, second: T) => number,
+  ): readonly T[] {
+    const unchanged = current.filter((item) => !changedIds.has(item.id));
+    return changed.length === 0 && unchanged.length === current.length
+      ? current
+      : changed.concat(unchanged).sort(compare);
+  }
+  return {
+    entries: replaceItems(state.entries, entries, compareEntries),
+    locations: replaceItems(state.locations, locations, compareLocations),
+    settings,
+  };
+}
+
+/** Returns the fields that recreate an entry. Undo needs them, because a deleted ID can never be used again. */
+export function getEntryFields({ id, pendingSync, rejectionCode, ...fields }: DiaryEntry): EntryFields {
+  return fields;
+}
+
+/** The user's edits to entries, locations and settings. A method rejects, and changes nothing, if its write fails. */
+export class Diary {
+  readonly state: StoreApi<DiaryState>;
+
+  constructor(
+    private readonly records: RecordStore,
+    private readonly clock: Clock,
+  ) {
+    this.state = createStore(() => applyChanges(EMPTY_STATE, records.listItems()));
+    records.subscribe((changedItems) => {
+      this.state.setState((state) => (changedItems === null ? EMPTY_STATE : applyChanges(state, changedItems)));
+    });
+  }
+
+  /** Returns the ID of the new entry. */
+  async createEntry(fields: EntryFields): Promise<string> {
+    const id = createUuid();
+    await this.insertEntries([{ ...fields, id }]);
+    return id;
+  }
+
+  /** Skips an entry whose ID exists or was deleted, so a repeated delivery adds nothing. */
+  insertEntries(entries: readonly Entry[]): Promise<void> {
+    return this.saveRecords(() =>
+      entries
+        .filter((entry) => this.records.findItem(entry.id) === undefined)
+        .map(({ id, ...fields }) => ({ type: 'entry', id, fields, fieldTimestamps: {} })),
+    );
+  }
+
+  /** `getChanges` receives the fields as they are at the time of the write. A deleted entry is skipped. */
+  updateEntries(ids: readonly string[], getChanges: (fields: EntryFields) => Partial<EntryFields>): Promise<void> {
+    return this.saveRecords((now) =>
+      ids.flatMap((id) => {
+        const record = this.records.findItem(id)?.record;
+        return record?.type === 'entry' ? editRecord(record, getChanges(record.fields), now) : [];
+      }),
+    );
+  }
+
+  /** Creates the location, or replaces all of its fields. */
+  saveLocation({ id, ...fields }: Location): Promise<void> {
+    return this.saveRecords((now) => {
+      const record = this.records.findItem(id)?.record;
+      if (record?.type === 'location') return [editRecord(record, fields, now)];
+      // Every phone creates the current location under the same ID, and the latest position must win.
+      return record === undefined ? [{ type: 'location', id, fields, fieldTimestamps: { cell: now } }] : [];
+    });
+  }
+
+  updateLocation(id: string, changes: Partial<LocationFields>): Promise<void> {
+    return this.saveRecords((now) => {
+      const record = this.records.findItem(id)?.record;
+      return record?.type === 'location' ? [editRecord(record, changes, now)] : [];
+    });
+  }
+
+  updateSettings(changes: Partial<Settings>): Promise<void> {
+    return this.saveRecords((now) => {
+      const record = this.records.findItem(SETTINGS_ID)?.record;
+      const defaultRecord = {
+        type: 'settings',
+        id: SETTINGS_ID,
+        fields: DEFAULT_SETTINGS,
+        fieldTimestamps: {},
+      } as const;
+      return [editRecord(record?.type === 'settings' ? record : defaultRecord, changes, now)];
+    });
+  }
+
+  /** Deletes entries or saved locations. The current location must never be deleted: its ID is fixed. */
+  deleteRecords(ids: readonly string[]): Promise<void> {
+    return this.saveRecords(() => ids.map((id) => ({ type: 'tombstone', id })));
+  }
+
+  /** Validates the records and queues those that changed for sync, in one atomic write. */
+  saveRecords(prepareRecords: (now: number) => SyncRecord[]): Promise<void> {
+    return this.records.writeItems(() =>
+      prepareRecords(this.clock.getTime()).flatMap((record) => {
+        const previous = this.records.findItem(record.id)?.record;
+        if (previous !== undefined && areRecordsEqual(previous, record)) return [];
+        return { record: syncRecordSchema.parse(record), pendingSync: true };
+      }),
+    );
+  }
+}

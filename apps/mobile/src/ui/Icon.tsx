@@ -1,0 +1,20 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme, type ColorName } from './theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+}
+
+/** Decorative: the text beside it, or the label of its control, carries the meaning. */
+export function Icon({ icon: Glyph, color = 'secondaryText', size = 20 }: IconProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[color]} size={size} />
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { readEntryPressure, type EntryFields } from '@pressure-log/core/entries';
+import type { GridCell, PressureSeries } from '@pressure-log/core/pressure';
+import { TIER_LIMITS } from '@pressure-log/core/tiers';
+import { HOUR_MS, MINUTE_MS } from '@pressure-log/core/time';
+import { isSeriesStale, parseHourlyPressure, pressureResponseSchema } from '@pressure-log/core/weather';
+import { onlineManager, skipToken, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useServices } from '../services/context';
+import type { Services } from '../services/services';
+import { getForecastQueryKey } from './query-keys';
+
+const PAST_DAYS = 92;
+const RETRY_INTERVAL_MS = 15 * MINUTE_MS;
+
+/** 92 days back and 10 ahead for every tier; screens apply the limits of the tier. */
+export interface Forecast {
+  series: PressureSeries;
+  elevationMeters: number | null;
+  modelRunTime: number;
+  fetchedAt: number;
+}
+
+async function fetchForecast({ http, adapters, pressureHistory }: Services, cell: GridCell): Promise<Forecast> {
+  const query = { ...cell, pastDays: PAST_DAYS, forecastDays: TIER_LIMITS.pro.forecastDays };
+  const response = await http.requestJson({ method: 'GET', path: '/weather/pressure', query }, pressureResponseSchema);
+  const series = parseHourlyPressure(response.hourly);
+  // A full disk must not hide the forecast. Days that were not stored are downloaded again when needed.
+  await pressureHistory.saveSeries(cell, series).catch(() => {});
+  return {
+    series,
+    elevationMeters: response.elevationMeters,
+    modelRunTime: Date.parse(response.modelRunTime),
+    fetchedAt: adapters.clock.getTime(),
+  };
+}
+
+export function createForecastQuery(services: Services, cell: GridCell | null): UseQueryOptions<Forecast> {
+  return {
+    queryKey: getForecastQueryKey(cell),
+    queryFn: cell === null ? skipToken : () => fetchForecast(services, cell),
+    staleTime: RETRY_INTERVAL_MS,
+    refetchInterval: (query) => (query.state.status === 'error' ? RETRY_INTERVAL_MS : HOUR_MS),
+  };
+}
+
+/** `data` survives errors and restarts. */
+export function useForecast(cell: GridCell | null): UseQueryResult<Forecast> {
+  return useQuery(createForecastQuery(useServices(), cell));
+}
+
+/** Returns the `pressure` field for a new entry without waiting. Null is filled in later. */
+export function findCachedEntryPressure(
+  { queryClient, adapters }: Services,
+  entry: Pick<EntryFields, 'cell' | 'loggedFor'>,
+): EntryFields['pressure'] {
+  const forecast = queryClient.getQueryData<Forecast>(getForecastQueryKey(entry.cell));
+  if (forecast === undefined || !onlineManager.isOnline()) return null;
+  return isSeriesStale(forecast.fetchedAt, adapters.clock.getTime()) ? null : readEntryPressure(entry, forecast.series);
+}
