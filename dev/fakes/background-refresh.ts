@@ -1,0 +1,5 @@
+import type { BackgroundRefresh } from '../../apps/mobile/src/interfaces/background-refresh';
+
+export function createFakeBackgroundRefresh(): BackgroundRefresh {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Barometer } from '../../apps/mobile/src/interfaces/barometer';
+
+export function createFakeBarometer(): Barometer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Geolocation } from '../../apps/mobile/src/interfaces/geolocation';
+
+export function createFakeGeolocation(): Geolocation {
+  return {};
+}

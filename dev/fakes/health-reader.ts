@@ -1,0 +1,5 @@
+import type { HealthReader } from '../../apps/mobile/src/interfaces/health-reader';
+
+export function createFakeHealthReader(): HealthReader {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Printer } from '../../apps/mobile/src/interfaces/printer';
+
+export function createFakePrinter(): Printer {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SecureStore } from '../../apps/mobile/src/interfaces/secure-store';
+
+export function createFakeSecureStore(): SecureStore {
+  return {};
+}

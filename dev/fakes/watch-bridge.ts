@@ -1,0 +1,5 @@
+import type { WatchBridge } from '../../apps/mobile/src/interfaces/watch-bridge';
+
+export function createFakeWatchBridge(): WatchBridge {
+  return {};
+}
