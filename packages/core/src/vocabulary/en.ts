@@ -1,4 +1,5 @@
 import type { Face, ImpactLevel, MedicationClass, Symptom, Tag } from '../entries';
+import type { MedicationGroup } from '../medication';
 
 export const en = {
   medicalNotice:
@@ -54,4 +55,9 @@ export const en = {
     ergot: 'Ergot',
     other: 'Other',
   } satisfies Record<MedicationClass, string>,
+  medicationGroups: {
+    painkiller: 'Painkillers',
+    triptanOrSimilar: 'Triptans and similar',
+    other: 'Other medicines',
+  } satisfies Record<MedicationGroup, string>,
 };

@@ -49,4 +49,5 @@ export const ja: typeof en = {
     ergot: 'エルゴタミン',
     other: 'その他',
   },
+  medicationGroups: { painkiller: '鎮痛薬', triptanOrSimilar: 'トリプタンなど', other: 'その他の薬' },
 };

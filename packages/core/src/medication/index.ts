@@ -1,0 +1,3 @@
+export * from './blocks';
+export * from './medication-counter';
+export * from './medication-groups';
