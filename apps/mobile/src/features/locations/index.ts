@@ -1,3 +1,5 @@
+export { followDevice } from './device-location';
+
 export function LocationsScreen(): null {
   return null;
 }

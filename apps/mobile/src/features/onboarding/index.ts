@@ -1,3 +1,1 @@
-export function OnboardingScreen(): null {
-  return null;
-}
+export { OnboardingScreen } from './OnboardingScreen';

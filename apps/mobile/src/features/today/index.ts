@@ -1,3 +1,1 @@
-export function TodayScreen(): null {
-  return null;
-}
+export { TodayScreen } from './TodayScreen';
