@@ -15,6 +15,8 @@ import { createHealthReader } from './health-reader';
 import { createNotifications } from './notifications';
 import { createPrinter } from './printer';
 import { createSecureStore } from './secure-store';
+import NativeBarometer from './specs/NativeBarometer';
+import NativePrinter from './specs/NativePrinter';
 import { createWatchBridge } from './watch-bridge';
 
 export function createNativeAdapters(serverUrl: string): Adapters {
@@ -26,15 +28,15 @@ export function createNativeAdapters(serverUrl: string): Adapters {
     network: createNetwork(),
     openStores,
     backgroundRefresh: createBackgroundRefresh(),
-    barometer: createBarometer(),
+    barometer: createBarometer(NativeBarometer),
     billing: createBilling(),
     dateTimePicker: createDateTimePicker(),
     filePicker: createFilePicker(),
     fileSharer: createFileSharer(),
     geolocation: createGeolocation(),
-    healthReader: createHealthReader(),
+    healthReader: createHealthReader(systemClock),
     notifications: createNotifications(),
-    printer: createPrinter(),
+    printer: createPrinter(NativePrinter),
     secureStore: createSecureStore(),
     watchBridge: createWatchBridge(),
   };
