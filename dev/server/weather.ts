@@ -1,21 +1,54 @@
-import { HOUR_MS } from '@pressure-log/core/time';
+import { snapToGrid, toPressureTenths, type PressureSeries } from '@pressure-log/core/pressure';
+import { HOURS_PER_DAY, toEpochHour } from '@pressure-log/core/time';
+import { z } from 'zod';
 import type { AdapterContext } from '../../apps/server/src/feature';
-import type { WeatherDependencies, WeatherSource } from '../../apps/server/src/weather';
+import { HttpError } from '../../apps/server/src/http/errors';
+import type { WeatherDependencies } from '../../apps/server/src/weather';
+import { FakeWeatherSource } from './fake-weather-source';
 import type { StandIn } from './stand-in';
 
+const MAX_SERIES_DAY_COUNT = 732;
+const MAX_BODY_BYTES = 4_000_000;
+
+/** An ISO 8601 time as an epoch hour. A time without an offset is UTC. */
+const hourSchema = z.iso
+  .datetime({ local: true, offset: true })
+  .or(z.iso.datetime({ offset: true, precision: -1 }))
+  .transform((time) => toEpochHour(Date.parse(/(Z|[+-]\d\d:\d\d)$/.test(time) ? time : `${time}Z`)));
+
+const replacementSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  hourly: z
+    .object({ time: z.array(hourSchema), surface_pressure: z.array(z.number().nullable()) })
+    .refine(({ time, surface_pressure }) => time.length === surface_pressure.length, 'Expected arrays of equal length'),
+});
+
+/** An hour that is not listed is missing. */
+function buildSeries({ time: hours, surface_pressure }: z.infer<typeof replacementSchema>['hourly']): PressureSeries {
+  const sortedHours = hours.toSorted((first, second) => first - second);
+  const startHour = sortedHours[0] ?? 0;
+  const hourCount = (sortedHours.at(-1) ?? -1) + 1 - startHour;
+  if (hourCount > MAX_SERIES_DAY_COUNT * HOURS_PER_DAY) {
+    throw new HttpError(400, 'invalid_request', `body/hourly/time spans more than ${MAX_SERIES_DAY_COUNT} days`);
+  }
+  const tenths = new Array<number | null>(hourCount).fill(null);
+  for (const [index, hectopascals] of surface_pressure.entries()) {
+    if (hectopascals !== null) tenths[hours[index]! - startHour] = toPressureTenths(hectopascals);
+  }
+  return { startHour, tenths };
+}
+
 export function createWeatherStandIn({ clock }: AdapterContext): StandIn<WeatherDependencies> {
-  const getWave = (hour: number, periodHours: number): number => Math.sin((2 * Math.PI * hour) / periodHours);
-  const getTenths = (hour: number): number =>
-    Math.round(10120 + 55 * getWave(hour, 61) + 60 * getWave(hour, 173) + 6 * getWave(hour, 12));
-  const weatherSource: WeatherSource = {
-    readCell: async (_cell, { startHour, endHour }) => ({
-      series: {
-        startHour,
-        tenths: Array.from({ length: endHour - startHour }, (_, index) => getTenths(startHour + index)),
-      },
-      elevationMeters: 10,
-      modelRunTime: Math.floor(clock.getTime() / HOUR_MS / 6 - 1) * 6 * HOUR_MS,
-    }),
+  const weatherSource = new FakeWeatherSource(clock);
+  return {
+    dependencies: { weatherSource },
+    registerRoutes(app) {
+      app.put('/dev/pressure', { bodyLimit: MAX_BODY_BYTES, schema: { body: replacementSchema } }, ({ body }) => {
+        const cell = snapToGrid(body);
+        weatherSource.replaceSeries(cell, buildSeries(body.hourly));
+        return { cell };
+      });
+    },
   };
-  return { dependencies: { weatherSource }, registerRoutes() {} };
 }

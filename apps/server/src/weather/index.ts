@@ -5,7 +5,7 @@ import type { AdapterContext, FeatureContext, ServerFeature } from '../feature';
 import { HttpError } from '../http/errors';
 import type { WeatherSource } from './weather-source';
 
-export type { WeatherSource };
+export type { CellWeather, WeatherSource, WeatherStatus } from './weather-source';
 
 export interface WeatherDependencies {
   weatherSource: WeatherSource;
