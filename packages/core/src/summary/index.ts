@@ -1,1 +1,3 @@
+export * from './calendar';
+export * from './doctor-summary';
 export * from './range-summary';
