@@ -3,6 +3,7 @@ export * from './Banner';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './DateTimeField';
 export * from './Dialog';
 export * from './EmptyState';
 export * from './FaceIcon';

@@ -1,3 +1,5 @@
 export function PeriodLogScreen(): null {
   return null;
 }
+
+export { listPeriods, mergePeriods, usePeriods } from './period-store';

@@ -1,7 +1,2 @@
-export function SettingsScreen(): null {
-  return null;
-}
-
-export function AboutScreen(): null {
-  return null;
-}
+export { AboutScreen } from './AboutScreen';
+export { SettingsScreen } from './SettingsScreen';

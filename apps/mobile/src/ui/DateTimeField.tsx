@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { DatePickerProps, TimePickerProps } from '../interfaces/date-time-picker';
+import { useServices } from '../services/context';
+import { Text } from './Text';
+import { FieldError } from './TextField';
+import { spacing } from './theme';
+
+interface FieldProps {
+  label: string;
+  error?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+function PickerField({ label, error, style, children }: FieldProps & { children: ReactNode }): ReactNode {
+  return (
+    <View style={[styles.field, style]}>
+      <Text variant="label">{label}</Text>
+      {children}
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+export function DateField({ error, style, ...props }: FieldProps & DatePickerProps): ReactNode {
+  const { DatePicker } = useServices().adapters.dateTimePicker;
+  return (
+    <PickerField label={props.label} error={error} style={style}>
+      <DatePicker {...props} />
+    </PickerField>
+  );
+}
+
+export function TimeField({ error, style, ...props }: FieldProps & TimePickerProps): ReactNode {
+  const { TimePicker } = useServices().adapters.dateTimePicker;
+  return (
+    <PickerField label={props.label} error={error} style={style}>
+      <TimePicker {...props} />
+    </PickerField>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

@@ -1,0 +1,2 @@
+export { findMedicineClass } from './medicine-names';
+export * from './own-medicines';
