@@ -1,0 +1,3 @@
+export * from './drop-outlook';
+export * from './sea-level';
+export * from './trend';
