@@ -1,5 +1,6 @@
 import { getCountry, getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
 import type { DeviceLocale } from '../interfaces/device-locale';
+import NativeCalendarSettings from './specs/NativeCalendarSettings';
 
 export function createDeviceLocale(): DeviceLocale {
   return {
@@ -8,6 +9,7 @@ export function createDeviceLocale(): DeviceLocale {
       regionCode: getCountry(),
       timeZone: getTimeZone(),
       uses24HourClock: uses24HourClock(),
+      firstDayOfWeek: NativeCalendarSettings.getFirstDayOfWeek(),
     }),
   };
 }

@@ -20,10 +20,11 @@ export function DeviceProvider({ children }: { children: ReactNode }): ReactNode
   const now = useNow();
   const locale = useStore(
     deviceState,
-    useShallow(({ languageTags, regionCode, uses24HourClock }) => ({
+    useShallow(({ languageTags, regionCode, uses24HourClock, firstDayOfWeek }) => ({
       language: selectLanguage(languageTags),
       regionCode,
       uses24HourClock,
+      firstDayOfWeek,
     })),
   );
 

@@ -2,7 +2,6 @@ import { formatPressure, formatPressureValue, type PressureUnit } from '@pressur
 import type { Language } from '@pressure-log/core/settings';
 import type { LocalDate, LocalTime } from '@pressure-log/core/time';
 import memoize from 'lodash/memoize';
-import { getWeekStartByRegion } from 'weekstart';
 
 const DATE_STYLES = {
   /** Wed */
@@ -26,6 +25,7 @@ export interface FormatOptions {
   language: Language;
   regionCode: string;
   uses24HourClock: boolean;
+  firstDayOfWeek: number;
   unit: PressureUnit;
 }
 
@@ -40,7 +40,8 @@ export interface Formatter {
 }
 
 /** Formats wall-clock values as if they were UTC, so that the tzdata of the runtime is never consulted. */
-export function createFormatter({ language, regionCode, uses24HourClock, unit }: FormatOptions): Formatter {
+export function createFormatter(options: FormatOptions): Formatter {
+  const { language, regionCode, uses24HourClock, firstDayOfWeek, unit } = options;
   const createFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
     new Intl.DateTimeFormat(`${language}-${regionCode}`, { ...options, timeZone: 'UTC' });
   const getDateFormat = memoize((style: DateStyle) => createFormat(DATE_STYLES[style]));
@@ -51,7 +52,7 @@ export function createFormatter({ language, regionCode, uses24HourClock, unit }:
   );
   return {
     unit,
-    firstDayOfWeek: getWeekStartByRegion(regionCode),
+    firstDayOfWeek,
     formatPressure: (tenths) => formatPressure(tenths, unit),
     formatPressureValue: (tenths) => formatPressureValue(tenths, unit),
     formatDate: (date, style) => getDateFormat(style).format(Date.parse(date)),

@@ -5,6 +5,8 @@ export interface LocaleSettings {
   regionCode: string;
   timeZone: string;
   uses24HourClock: boolean;
+  /** 0 is Sunday. */
+  firstDayOfWeek: number;
 }
 
 export interface DeviceLocale {
