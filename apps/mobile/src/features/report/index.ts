@@ -1,7 +1,6 @@
-export function ReportScreen(): null {
-  return null;
-}
-
-export function CountDaysScreen(): null {
-  return null;
-}
+export { CountDaysScreen } from './CountDaysScreen';
+export { PressureStatus } from './PressureStatus';
+export { describeCounts, describeMedicationUse } from './report-text';
+export { ReportScreen } from './ReportScreen';
+export { ShareBar } from './ShareBar';
+export { useCounts, type Counts } from './use-counts';
