@@ -64,3 +64,7 @@ export class HttpClient {
     }
   }
 }
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}

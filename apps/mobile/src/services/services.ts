@@ -73,7 +73,7 @@ async function openServices(adapters: Adapters): Promise<Services> {
     await stores.cache.clear();
   }
 
-  const session = await openAccountSession({ adapters, http, records, preferences, deviceValues, eraseLocalData });
+  const session = await openAccountSession({ adapters, http, records, preferences, eraseLocalData });
   const deviceState = createStore(() => readDeviceState(adapters));
   return {
     adapters,

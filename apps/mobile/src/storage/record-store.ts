@@ -3,7 +3,7 @@
  * A record stays on the page that it was appended to, so a write replaces only the pages that it touches, and a
  * launch reads a few hundred keys for ten years of entries.
  */
-import type { SyncRecord } from '@pressure-log/core/sync';
+import type { LiveRecord, SyncRecord } from '@pressure-log/core/sync';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { KeyValueStore } from '../interfaces/key-value-store';
@@ -19,6 +19,8 @@ export interface StoredRecord {
   pendingSync: boolean;
   /** The server's reason for refusing this version of the record. */
   rejectionCode?: string;
+  /** Set by the store on a tombstone that replaced a record on this phone. */
+  deletedType?: LiveRecord['type'];
 }
 
 /** Records are validated before they are written; repeating that for each launch would delay it by seconds. */
@@ -69,7 +71,9 @@ export class RecordStore {
    */
   writeItems(prepareItems: () => readonly StoredRecord[]): Promise<void> {
     return this.runExclusively(async () => {
-      const changedItems = [...new Map(prepareItems().map((item) => [item.record.id, item])).values()];
+      const changedItems = [
+        ...new Map(prepareItems().map((item) => [item.record.id, this.addDeletedType(item)])).values(),
+      ];
       if (changedItems.length === 0) return;
 
       let nextIndex = this.items.length;
@@ -97,6 +101,12 @@ export class RecordStore {
       }
       for (const listener of this.listeners) listener(changedItems);
     });
+  }
+
+  private addDeletedType(item: StoredRecord): StoredRecord {
+    const previous = item.record.type === 'tombstone' ? this.findItem(item.record.id) : undefined;
+    if (previous === undefined) return item;
+    return { ...item, deletedType: previous.record.type === 'tombstone' ? previous.deletedType : previous.record.type };
   }
 
   /** Empties the underlying store, including keys that are not records. It writes no tombstones. */

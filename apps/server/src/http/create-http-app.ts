@@ -17,6 +17,7 @@ export async function createHttpApp({ logger }: BaseDependencies): Promise<HttpA
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.decorateRequest('accountId', '');
+  app.decorateRequest('sessionId', '');
   await app.register(swagger, {
     openapi: { info: { title: 'Pressure Log API', version: '1.0.0' } },
     transform: jsonSchemaTransform,

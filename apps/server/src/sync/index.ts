@@ -1,5 +1,55 @@
-import type { FeatureContext, ServerFeature } from '../feature';
+import { apiErrorSchema } from '@pressure-log/core/schema';
+import {
+  MAX_SYNC_BODY_BYTES,
+  MAX_SYNC_RECORD_COUNT,
+  syncRequestSchema,
+  syncResponseSchema,
+} from '@pressure-log/core/sync';
+import { lockAccount } from '../accounts';
+import type { AccountMergeHandler, FeatureContext, ServerFeature } from '../feature';
+import { HttpError } from '../http/errors';
+import { exchangeRecords } from './exchange-records';
+import { listChangedRecords } from './record-tables';
+import { storeRecords } from './store-records';
 
-export function createSyncFeature(_context: FeatureContext): ServerFeature {
-  return {};
+export { storeRecords };
+
+const mergeAccounts: AccountMergeHandler = async (transaction, { mergedAccountId, survivingAccountId }) => {
+  const { syncVersion: maxVersion } = await lockAccount(transaction, mergedAccountId);
+  for (let afterVersion = 0; afterVersion < maxVersion;) {
+    const page = await listChangedRecords(transaction, mergedAccountId, {
+      afterVersion,
+      maxVersion,
+      limit: MAX_SYNC_RECORD_COUNT,
+    });
+    const records = page.map(({ record }) => record);
+    // No limit applies: the server may hold the only copy of a record.
+    await storeRecords(transaction, await lockAccount(transaction, survivingAccountId), records, {});
+    afterVersion = page.at(-1)?.version ?? maxVersion;
+  }
+};
+
+export function createSyncFeature(context: FeatureContext): ServerFeature {
+  return {
+    mergeAccounts,
+    registerRoutes(app) {
+      app.route({
+        method: 'POST',
+        url: '/sync',
+        onRequest: context.authenticateRequest,
+        bodyLimit: MAX_SYNC_BODY_BYTES,
+        schema: {
+          summary: 'Push and pull entries, locations and settings, and read the account state',
+          body: syncRequestSchema,
+          response: { 200: syncResponseSchema, 413: apiErrorSchema },
+        },
+        handler(request) {
+          if (request.body.records.length > MAX_SYNC_RECORD_COUNT) {
+            throw new HttpError(413, 'too_many_records', `records holds more than ${MAX_SYNC_RECORD_COUNT} items`);
+          }
+          return exchangeRecords(context, request, request.body);
+        },
+      });
+    },
+  };
 }

@@ -10,4 +10,4 @@ export function KeepLogsSafeCard(): null {
   return null;
 }
 
-export function useAutomaticSync(): void {}
+export { useAutomaticSync } from './use-automatic-sync';

@@ -1,8 +1,46 @@
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"last_used_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"email" text,
 	"consent_given" boolean DEFAULT false NOT NULL,
-	"pro_expires_at" timestamp with time zone
+	"consent_changed_at" bigint DEFAULT 0 NOT NULL,
+	"pro_expires_at" timestamp with time zone,
+	"sync_version" bigint DEFAULT 0 NOT NULL,
+	"record_counts" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	CONSTRAINT "accounts_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "deletion_markers" (
+	"refresh_token_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"email_hmac" text PRIMARY KEY NOT NULL,
+	"code_hmac" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	"attempt_count" smallint DEFAULT 0 NOT NULL,
+	"window_ends_at" timestamp with time zone NOT NULL,
+	"window_attempt_count" smallint DEFAULT 0 NOT NULL,
+	"window_send_count" smallint DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"cursor_epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"cursor_version" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "sessions_refresh_token_hash_unique" UNIQUE("refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "entries" (
+	"account_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"field_timestamps" jsonb NOT NULL,
+	"id" uuid NOT NULL,
+	"fields" jsonb NOT NULL,
+	CONSTRAINT "entries_id_account_id_pk" PRIMARY KEY("id","account_id")
 );
 --> statement-breakpoint
 CREATE TABLE "locations" (
@@ -37,5 +75,19 @@ CREATE TABLE "settings" (
 	CONSTRAINT "settings_account_id_pk" PRIMARY KEY("account_id")
 );
 --> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"account_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "tombstones_id_account_id_pk" PRIMARY KEY("id","account_id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "entries" ADD CONSTRAINT "entries_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "settings" ADD CONSTRAINT "settings_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;
+ALTER TABLE "settings" ADD CONSTRAINT "settings_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "accounts_idle_index" ON "accounts" USING btree ("last_used_at") WHERE "accounts"."email" is null;--> statement-breakpoint
+CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "entries_version_index" ON "entries" USING btree ("account_id","version");--> statement-breakpoint
+CREATE INDEX "tombstones_version_index" ON "tombstones" USING btree ("account_id","version");

@@ -1,7 +1,9 @@
+import type { EntryFields } from '@pressure-log/core/entries';
 import type { Settings } from '@pressure-log/core/settings';
 import {
   bigint,
   boolean,
+  index,
   jsonb,
   pgTable,
   primaryKey,
@@ -13,11 +15,15 @@ import {
 } from 'drizzle-orm/pg-core';
 import { accounts } from './accounts';
 
-const syncColumns = {
+const versionColumns = {
   accountId: uuid()
     .notNull()
     .references(() => accounts.id, { onDelete: 'cascade' }),
   version: bigint({ mode: 'number' }).notNull(),
+};
+
+const syncColumns = {
+  ...versionColumns,
   fieldTimestamps: jsonb().$type<Record<string, number>>().notNull(),
 };
 
@@ -54,3 +60,18 @@ export const settings = pgTable(
   },
   (table) => [primaryKey({ columns: [table.accountId] })],
 );
+
+/** The fields are one document, because the server only merges and returns them and never queries by them. */
+export const entries = pgTable(
+  'entries',
+  { ...syncColumns, id: uuid().notNull(), fields: jsonb().$type<EntryFields>().notNull() },
+  (table) => [
+    primaryKey({ columns: [table.id, table.accountId] }),
+    index('entries_version_index').on(table.accountId, table.version),
+  ],
+);
+
+export const tombstones = pgTable('tombstones', { ...versionColumns, id: uuid().notNull() }, (table) => [
+  primaryKey({ columns: [table.id, table.accountId] }),
+  index('tombstones_version_index').on(table.accountId, table.version),
+]);

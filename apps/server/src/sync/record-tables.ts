@@ -1,0 +1,141 @@
+/** Maps records to rows. Each record type has a table, and an ID is in at most one of them per account. */
+import { SETTINGS_ID } from '@pressure-log/core/settings';
+import type { SyncRecord } from '@pressure-log/core/sync';
+import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { Transaction } from '../database/connection';
+import { entries, locations, settings, tombstones } from '../database/schema/records';
+
+export interface VersionedRecord {
+  record: SyncRecord;
+  version: number;
+}
+
+interface RecordQuery {
+  createCondition: (columns: { id: SQL; version: PgColumn }) => SQL;
+  limit: number;
+}
+
+/** Returns the matching records of all types, in version order. */
+async function selectRecords(
+  transaction: Transaction,
+  accountId: string,
+  { createCondition, limit }: RecordQuery,
+): Promise<VersionedRecord[]> {
+  type RecordTable = typeof entries | typeof locations | typeof settings | typeof tombstones;
+  async function selectFromTable<T extends RecordTable>(
+    table: T,
+    toRecord: (row: T['$inferSelect']) => SyncRecord,
+  ): Promise<VersionedRecord[]> {
+    const id = 'id' in table ? sql`${table.id}` : sql`${SETTINGS_ID}::uuid`;
+    const rows = await transaction
+      .select()
+      .from<RecordTable>(table)
+      .where(and(eq(table.accountId, accountId), createCondition({ id, version: table.version })))
+      .orderBy(table.version)
+      .limit(limit);
+    return rows.map((row) => ({ record: toRecord(row), version: row.version }));
+  }
+
+  const records = [
+    await selectFromTable(entries, ({ id, fields, fieldTimestamps }) => ({
+      type: 'entry',
+      id,
+      fields,
+      fieldTimestamps,
+    })),
+    await selectFromTable(tombstones, ({ id }) => ({ type: 'tombstone', id })),
+    await selectFromTable(locations, ({ accountId, version, id, fieldTimestamps, lat, lon, createdAt, ...fields }) => ({
+      type: 'location',
+      id,
+      fields: { ...fields, cell: { lat, lon }, createdAt: createdAt.getTime() },
+      fieldTimestamps,
+    })),
+    await selectFromTable(settings, ({ accountId, version, fieldTimestamps, ...fields }) => ({
+      type: 'settings',
+      id: SETTINGS_ID,
+      fields,
+      fieldTimestamps,
+    })),
+  ];
+  return records
+    .flat()
+    .sort((first, second) => first.version - second.version)
+    .slice(0, limit);
+}
+
+export async function findRecords(
+  transaction: Transaction,
+  accountId: string,
+  ids: string[],
+): Promise<VersionedRecord[]> {
+  if (ids.length === 0) return [];
+  return selectRecords(transaction, accountId, {
+    createCondition: ({ id }) => sql`${id} = any(${sql.param(ids)}::uuid[])`,
+    limit: ids.length,
+  });
+}
+
+/** Returns the first `limit` records whose version is in (`afterVersion`, `maxVersion`]. */
+export async function listChangedRecords(
+  transaction: Transaction,
+  accountId: string,
+  { afterVersion, maxVersion, limit }: { afterVersion: number; maxVersion: number; limit: number },
+): Promise<VersionedRecord[]> {
+  if (afterVersion >= maxVersion) return [];
+  return selectRecords(transaction, accountId, {
+    createCondition: ({ version }) => between(version, afterVersion + 1, maxVersion),
+    limit,
+  });
+}
+
+/** Inserts or replaces records with distinct IDs. A tombstone removes the row of the record that it replaces. */
+export async function writeRecords(
+  transaction: Transaction,
+  accountId: string,
+  changes: VersionedRecord[],
+): Promise<void> {
+  const entryRows: (typeof entries.$inferInsert)[] = [];
+  const tombstoneRows: (typeof tombstones.$inferInsert)[] = [];
+  for (const { record, version } of changes) {
+    if (record.type === 'tombstone') {
+      tombstoneRows.push({ accountId, version, id: record.id });
+      continue;
+    }
+    const syncColumns = { accountId, version, fieldTimestamps: record.fieldTimestamps };
+    if (record.type === 'entry') {
+      entryRows.push({ ...syncColumns, id: record.id, fields: record.fields });
+    } else if (record.type === 'location') {
+      const { cell, createdAt, ...fields } = record.fields;
+      const row = { ...syncColumns, ...fields, ...cell, id: record.id, createdAt: new Date(createdAt) };
+      await transaction
+        .insert(locations)
+        .values(row)
+        .onConflictDoUpdate({ target: [locations.accountId, locations.id], set: row });
+    } else {
+      const row = { ...syncColumns, ...record.fields };
+      await transaction.insert(settings).values(row).onConflictDoUpdate({ target: settings.accountId, set: row });
+    }
+  }
+
+  if (entryRows.length > 0) {
+    await transaction
+      .insert(entries)
+      .values(entryRows)
+      .onConflictDoUpdate({
+        target: [entries.id, entries.accountId],
+        set: {
+          version: sql`excluded.version`,
+          fields: sql`excluded.fields`,
+          fieldTimestamps: sql`excluded.field_timestamps`,
+        },
+      });
+  }
+  if (tombstoneRows.length > 0) {
+    await transaction.insert(tombstones).values(tombstoneRows);
+    const deletedIds = tombstoneRows.map((row) => row.id);
+    for (const table of [entries, locations]) {
+      await transaction.delete(table).where(and(eq(table.accountId, accountId), inArray(table.id, deletedIds)));
+    }
+  }
+}
