@@ -14,11 +14,12 @@ import {
   gridCellSchema,
   isSameCell,
   type AlertRule,
+  type DayClassification,
   type GridCell,
   type PressureSeries,
 } from '../pressure';
 import { idSchema, instantSchema, localDateSchema } from '../schema';
-import { addDays, getDayHours, listDates, toLocalDate, type LocalDate } from '../time';
+import { addDays, getDayHours, listDates, toEpochHour, toLocalDate, type LocalDate } from '../time';
 import { getAlertInputHours } from './alert';
 import { ALERT_KINDS } from './schedule';
 
@@ -50,6 +51,20 @@ export interface AlertSummary {
   hitCount: number;
   falseAlarmCount: number;
   missedDropCount: number;
+}
+
+/** Compares an alert's threshold with its day in the latest data. The tide filter does not apply. */
+export function verifyAlert(
+  { thresholdTenths }: Pick<AlertRule, 'thresholdTenths'>,
+  { maxDropTenths, isDropDay, hours }: DayClassification & Pick<WindowDay, 'hours'>,
+  now: number,
+): { updatedDropTenths: number | null; outcome: AlertEvent['outcome'] } {
+  // On an undetermined day the forecast drop may lie in the missing hours.
+  if (maxDropTenths === null || (maxDropTenths < thresholdTenths && isDropDay === null)) {
+    return { updatedDropTenths: null, outcome: null };
+  }
+  const outcome = maxDropTenths >= thresholdTenths ? 'hit' : 'falseAlarm';
+  return { updatedDropTenths: Math.max(0, maxDropTenths), outcome: toEpochHour(now) >= hours.endHour ? outcome : null };
 }
 
 /** Returns the events of each location and `dropDate`. Groups and their members keep the order of `events`. */
