@@ -34,6 +34,39 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_refresh_token_hash_unique" UNIQUE("refresh_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "alert_events" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "alert_events_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"account_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"lat" real NOT NULL,
+	"lon" real NOT NULL,
+	"time_zone" text NOT NULL,
+	"threshold_tenths" smallint NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"drop_date" date NOT NULL,
+	"scheduled_at" bigint NOT NULL,
+	"forecast_drop_tenths" integer NOT NULL,
+	"drop_tenths" integer NOT NULL,
+	"start_hour" integer NOT NULL,
+	"steepest_hour" integer NOT NULL,
+	"end_hour" integer NOT NULL,
+	"next_start_hour" integer,
+	"is_continuation" boolean NOT NULL,
+	"next_attempt_at" timestamp with time zone DEFAULT now(),
+	"attempt_count" smallint DEFAULT 0 NOT NULL,
+	"completed_endpoint_ids" bigint[] DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"endpoint_id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "device_tokens_endpoint_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"account_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"platform" text NOT NULL,
+	"registered_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "device_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
 CREATE TABLE "entries" (
 	"account_id" uuid NOT NULL,
 	"version" bigint NOT NULL,
@@ -83,11 +116,17 @@ CREATE TABLE "tombstones" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_events" ADD CONSTRAINT "alert_events_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settings" ADD CONSTRAINT "settings_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_idle_index" ON "accounts" USING btree ("last_used_at") WHERE "accounts"."email" is null;--> statement-breakpoint
 CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "alert_events_location_index" ON "alert_events" USING btree ("account_id","drop_date","location_id","kind");--> statement-breakpoint
+CREATE UNIQUE INDEX "alert_events_cell_index" ON "alert_events" USING btree ("drop_date","lat","lon","account_id","kind");--> statement-breakpoint
+CREATE INDEX "alert_events_pending_index" ON "alert_events" USING btree ("next_attempt_at") WHERE "alert_events"."next_attempt_at" is not null;--> statement-breakpoint
+CREATE INDEX "device_tokens_account_index" ON "device_tokens" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "entries_version_index" ON "entries" USING btree ("account_id","version");--> statement-breakpoint
 CREATE INDEX "tombstones_version_index" ON "tombstones" USING btree ("account_id","version");
