@@ -1,6 +1,7 @@
 export * from './Badge';
 export * from './Banner';
 export * from './Button';
+export * from './Calendar';
 export * from './Card';
 export * from './Chip';
 export * from './DateTimeField';
