@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useAutomaticSync } from '../features/account';
 import { useAlertTasks } from '../features/alerts';
+import { useBarometerCleanup } from '../features/barometer';
 import { usePurchaseRecovery } from '../features/billing';
 import { useCompanionSync } from '../features/companions';
 import { useDeviceLocationTracking } from '../features/locations';
@@ -35,5 +36,6 @@ export function BackgroundTasks(): null {
   useAlertTasks();
   usePurchaseRecovery();
   useCompanionSync();
+  useBarometerCleanup();
   return null;
 }

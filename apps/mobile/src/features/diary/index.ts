@@ -1,3 +1,2 @@
-export function DiaryScreen(): null {
-  return null;
-}
+export { DiaryScreen } from './DiaryScreen';
+export { useDeleteEntry } from './use-delete-entry';

@@ -5,7 +5,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Droplet from 'lucide-react-native/icons/droplet';
 import FileText from 'lucide-react-native/icons/file-text';
-import Gauge from 'lucide-react-native/icons/gauge';
 import Import from 'lucide-react-native/icons/import';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -16,7 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/context';
 import { useSettings, useStoredValue, useTier } from '../../services/hooks';
-import { ARE_TAGS_ON, IS_BAROMETER_ON, IS_PERIOD_LOG_ON } from '../../storage/preferences';
+import { ARE_TAGS_ON, IS_PERIOD_LOG_ON } from '../../storage/preferences';
 import type { StoredValue } from '../../storage/value-store';
 import {
   Badge,
@@ -29,6 +28,7 @@ import {
   useReportWriteFailure,
 } from '../../ui';
 import { AccountSettingsRow } from '../account';
+import { BarometerSettingsRow } from '../barometer';
 import { SubscriptionSettingsRow } from '../billing';
 import { HealthDataSettingsRow } from '../monthly-review';
 
@@ -80,12 +80,7 @@ export function SettingsScreen(): ReactNode {
           title={t('settings.tags')}
           subtitle={t('settings.tagsHint')}
         />
-        <PreferenceRow
-          preference={IS_BAROMETER_ON}
-          icon={Gauge}
-          title={t('settings.barometer')}
-          subtitle={t('settings.barometerHint')}
-        />
+        <BarometerSettingsRow />
         <HealthDataSettingsRow />
         <PreferenceRow
           preference={IS_PERIOD_LOG_ON}

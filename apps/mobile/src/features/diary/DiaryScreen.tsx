@@ -1,0 +1,90 @@
+import { LegendList } from '@legendapp/list/react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useRootNavigation } from '../../navigation/routes';
+import { useTier } from '../../services/hooks';
+import { Button, EmptyState, ProPrompt, spacing, TabScreen } from '../../ui';
+import { KeepLogsSafeCard } from '../account';
+import { DayHeader } from './DayHeader';
+import { EntryRow } from './EntryRow';
+import { useDiaryItems, type DiaryItem } from './use-diary-items';
+
+const ESTIMATED_ITEM_HEIGHT = 84;
+
+function renderItem({ item }: { item: DiaryItem }): ReactNode {
+  if (item.type === 'day') return <DayHeader lastEntry={item.entry} />;
+  return <EntryRow entry={item.entry} isFirstRow={item.isFirstRow} isLastRow={item.isLastRow} />;
+}
+
+const getItemKey = (item: DiaryItem): string => item.key;
+const getItemType = (item: DiaryItem): string => item.type;
+
+export function DiaryScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { diaryHistoryDays: dayCount } = useTier();
+  const { items, hasHiddenEntries, loadNextPage } = useDiaryItems();
+  const openNewEntry = (): void => navigation.navigate('EntryEditor', {});
+  const hiddenEntriesPrompt = hasHiddenEntries && (
+    <ProPrompt title={t('diary.olderKept')} message={t('diary.olderKeptMessage', { dayCount })} />
+  );
+
+  if (items.length === 0) {
+    return (
+      <TabScreen title={t('diary.title')}>
+        <EmptyState icon={BookOpen} title={hasHiddenEntries ? t('diary.noRecentLogs', { dayCount }) : t('diary.empty')}>
+          <Button variant="secondary" icon={Plus} label={t('diary.addPastLog')} onPress={openNewEntry} />
+          {!hasHiddenEntries && (
+            <Button variant="plain" label={t('diary.importLogs')} onPress={() => navigation.navigate('Import')} />
+          )}
+        </EmptyState>
+        {hiddenEntriesPrompt}
+      </TabScreen>
+    );
+  }
+
+  return (
+    <TabScreen
+      title={t('diary.title')}
+      action={
+        <Button
+          variant="plain"
+          icon={Plus}
+          label={t('diary.addPastLog')}
+          onPress={openNewEntry}
+          style={styles.addButton}
+        />
+      }
+      isScrollable={false}
+    >
+      <LegendList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
+        // A recycled row would keep the swipe position of another entry.
+        recycleItems={false}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={2}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <KeepLogsSafeCard />
+          </View>
+        }
+        ListFooterComponent={<View style={styles.footer}>{hiddenEntriesPrompt}</View>}
+        style={styles.list}
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  addButton: { maxWidth: '50%', paddingHorizontal: 0 },
+  list: { flex: 1 },
+  header: { paddingHorizontal: spacing.lg },
+  footer: { padding: spacing.lg },
+});

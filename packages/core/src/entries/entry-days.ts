@@ -1,0 +1,40 @@
+import { DAY_MS } from '../time';
+import { getEntryEpochDay, type EntryTime } from './entry-rules';
+
+interface EntryDayPage<T> {
+  /** Newest first, as are the entries of each day. */
+  days: { epochDay: number; entries: T[] }[];
+  /** `available`: a greater `minEntryCount` may return more. `hidden`: the rest precedes `earliestEpochDay`. */
+  olderEntries: 'none' | 'available' | 'hidden';
+}
+
+/**
+ * Groups the newest entries into whole local days. The cost depends on `minEntryCount`, not on the size of the diary.
+ *
+ * @param entries Ordered by instant, newest first. After travel their local dates need not be in order.
+ */
+export function groupNewestEntriesByDay<T extends EntryTime>(
+  entries: readonly T[],
+  { minEntryCount, earliestEpochDay }: { minEntryCount: number; earliestEpochDay: number },
+): EntryDayPage<T> {
+  const pageStartDay = entries
+    .slice(0, minEntryCount)
+    .reduce((day, entry) => Math.min(day, getEntryEpochDay(entry)), Infinity);
+  const startDay = Math.max(pageStartDay, earliestEpochDay);
+  const entriesByDay = new Map<number, T[]>();
+  let entryCount = 0;
+  for (const entry of entries) {
+    // No UTC offset reaches a whole day, so every remaining entry is dated before startDay.
+    if (entry.loggedFor < (startDay - 1) * DAY_MS) break;
+    const epochDay = getEntryEpochDay(entry);
+    if (epochDay < startDay) continue;
+    const dayEntries = entriesByDay.get(epochDay) ?? [];
+    dayEntries.push(entry);
+    entriesByDay.set(epochDay, dayEntries);
+    entryCount++;
+  }
+  const days = Array.from(entriesByDay, ([epochDay, dayEntries]) => ({ epochDay, entries: dayEntries }));
+  days.sort((first, second) => second.epochDay - first.epochDay);
+  if (entryCount === entries.length) return { days, olderEntries: 'none' };
+  return { days, olderEntries: startDay > earliestEpochDay ? 'available' : 'hidden' };
+}

@@ -1,0 +1,2 @@
+export * from './emergency-number';
+export * from './warning-signs';
