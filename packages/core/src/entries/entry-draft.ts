@@ -5,10 +5,12 @@ import { toInstant, toLocalDate, type Clock, type LocalDateTime } from '../time'
 import {
   doseSchema,
   entryFieldsSchema,
+  FACES,
   MAX_DOSES_PER_ENTRY,
   MAX_MEDICINE_NAME_CODE_POINTS,
   MEDICATION_CLASSES,
   type EntryFields,
+  type Face,
 } from './entry';
 import {
   createEntryTime,
@@ -19,14 +21,16 @@ import {
 } from './entry-rules';
 
 /** The `message` of each validation issue that user input can cause. */
-export type EntryDraftError = 'inFuture' | 'tooOld' | 'noteTooLong' | 'nameMissing' | 'nameTooLong' | 'classMissing';
+export type EntryDraftError =
+  'faceMissing' | 'inFuture' | 'tooOld' | 'noteTooLong' | 'nameMissing' | 'nameTooLong' | 'classMissing';
 
 const EDITABLE_FIELD_NAMES = ['face', 'symptoms', 'doses', 'note', 'tags', 'impact', 'cell'] as const;
 
 export type ValidEntryDraft = Pick<EntryFields, (typeof EDITABLE_FIELD_NAMES)[number]> & LocalDateTime;
 
-/** The values of the editor, in which a dose may have no class yet. */
-export interface EntryDraft extends Omit<ValidEntryDraft, 'doses'> {
+/** The values of the editor, in which the face and the class of a dose may not be chosen yet. */
+export interface EntryDraft extends Omit<ValidEntryDraft, 'face' | 'doses'> {
+  face: Face | null;
   doses: z.input<typeof draftDoseSchema>[];
 }
 
@@ -36,6 +40,8 @@ function createDraftTextSchema(maxCodePointCount: number, error: EntryDraftError
     .overwrite(removeUnstorableCharacters)
     .refine((text) => countCodePoints(text) <= maxCodePointCount, error);
 }
+
+const dateTimeSchema = z.object({ date: localDateSchema, time: localTimeSchema });
 
 const draftDoseSchema = doseSchema.extend({
   name: createDraftTextSchema(MAX_MEDICINE_NAME_CODE_POINTS, 'nameTooLong').trim().min(1, 'nameMissing'),
@@ -56,21 +62,25 @@ export function findChangedEntryTime(original: EntryTime, { date, time }: LocalD
 
 export function createEntryDraftSchema(original: EntryFields, clock: Clock): z.ZodType<ValidEntryDraft, EntryDraft> {
   return entryFieldsSchema
-    .pick({ face: true, symptoms: true, tags: true, impact: true, cell: true })
+    .pick({ symptoms: true, tags: true, impact: true, cell: true })
     .extend({
+      face: z.literal(FACES).nullable().pipe(z.literal(FACES, 'faceMissing')),
       doses: z.array(draftDoseSchema).max(MAX_DOSES_PER_ENTRY),
       note: createDraftTextSchema(getMaxNoteCodePoints(original.source), 'noteTooLong'),
-      date: localDateSchema,
-      time: localTimeSchema,
+      ...dateTimeSchema.shape,
     })
-    .superRefine((draft, context) => {
-      const now = clock.getTime();
-      const changedTime = findChangedEntryTime(original, draft);
-      const message = changedTime && findEntryTimeError(changedTime, now);
-      if (message === null) return;
-      const fieldName = draft.date === toLocalDate(now, original.timeZone) ? 'time' : 'date';
-      context.addIssue({ code: 'custom', path: [fieldName], message });
-    });
+    .superRefine(
+      (draft, context) => {
+        const now = clock.getTime();
+        const changedTime = findChangedEntryTime(original, draft);
+        const message = changedTime && findEntryTimeError(changedTime, now);
+        if (message === null) return;
+        const fieldName = draft.date === toLocalDate(now, original.timeZone) ? 'time' : 'date';
+        context.addIssue({ code: 'custom', path: [fieldName], message });
+      },
+      // By default a missing face or class would suppress this check, and a malformed date would not.
+      { when: ({ value }) => dateTimeSchema.safeParse(value).success },
+    );
 }
 
 /** Returns only what the user changed, so that saving cannot revert a field that synced while the editor was open. */

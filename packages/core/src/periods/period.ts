@@ -4,16 +4,23 @@ import { addDays, listDates, type DateRange, type LocalDate } from '../time';
 
 /** After this many days, a period without an end date is assumed to have ended on an unknown date. */
 const MAX_ONGOING_DAYS = 14;
+const TYPICAL_PERIOD_DAYS = 5;
 
 export const periodSchema = z
   .strictObject({ id: idSchema, startDate: localDateSchema, endDate: localDateSchema.nullable() })
   .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, 'Expected endDate >= startDate');
 export type Period = z.infer<typeof periodSchema>;
 
-export type PeriodError = 'startInFuture' | 'endInFuture' | 'endBeforeStart' | 'overlap';
+type PeriodError = 'startInFuture' | 'endInFuture' | 'endBeforeStart' | 'overlap';
 
 export function isPeriodOngoing({ startDate, endDate }: Period, today: LocalDate): boolean {
   return endDate === null && today < addDays(startDate, MAX_ONGOING_DAYS);
+}
+
+/** Returns the initial value of the end date field. */
+export function suggestEndDate({ startDate, endDate }: Period, today: LocalDate): LocalDate {
+  const typicalEndDate = addDays(startDate, TYPICAL_PERIOD_DAYS - 1);
+  return endDate ?? (typicalEndDate < today ? typicalEndDate : today);
 }
 
 /** Compares the recorded dates only: a period without an end date occupies its start date. */

@@ -1,3 +1,1 @@
-export function EntryEditorScreen(): null {
-  return null;
-}
+export { EntryEditorScreen } from './EntryEditorScreen';

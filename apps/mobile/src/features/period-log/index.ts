@@ -1,5 +1,2 @@
-export function PeriodLogScreen(): null {
-  return null;
-}
-
 export { listPeriods, mergePeriods, usePeriods } from './period-store';
+export { PeriodLogScreen } from './PeriodLogScreen';

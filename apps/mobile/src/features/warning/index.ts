@@ -1,3 +1,1 @@
-export function WarningScreen(): null {
-  return null;
-}
+export { WarningScreen } from './WarningScreen';

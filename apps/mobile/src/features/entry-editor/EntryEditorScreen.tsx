@@ -1,0 +1,51 @@
+import { createEntryFields, type EntryFields, type Face } from '@pressure-log/core/entries';
+import { findCurrentLocation } from '@pressure-log/core/locations';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { RootStackParamList, ScreenProps } from '../../navigation/routes';
+import { useServices } from '../../services/context';
+import type { Services } from '../../services/services';
+import { getEntryFields } from '../../storage/diary';
+import { Button, EmptyState, Screen } from '../../ui';
+import { EntryForm } from './EntryForm';
+
+/** Completes the fields of a new entry. The form shows no face as chosen, and requires one. */
+const PLACEHOLDER_FACE: Face = 3;
+
+/** Returns null if `entryId` names a deleted entry. */
+function readOriginalFields(
+  { diary, deviceState, adapters }: Services,
+  { entryId, face = PLACEHOLDER_FACE }: RootStackParamList['EntryEditor'],
+): EntryFields | null {
+  const { entries, locations } = diary.state.getState();
+  if (entryId !== undefined) {
+    const entry = entries.find(({ id }) => id === entryId);
+    return entry === undefined ? null : getEntryFields(entry);
+  }
+  const now = adapters.clock.getTime();
+  const cell = findCurrentLocation(locations)?.cell ?? null;
+  return createEntryFields({ face, cell, loggedFor: now, createdAt: now, timeZone: deviceState.getState().timeZone });
+}
+
+export function EntryEditorScreen({ route: { params }, navigation }: ScreenProps<'EntryEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { entryId, face } = params;
+  const original = useMemo(() => readOriginalFields(services, { entryId, face }), [services, entryId, face]);
+  if (original === null) {
+    return (
+      <Screen footer={<Button label={t('common.close')} onPress={() => navigation.goBack()} />}>
+        <EmptyState icon={BookOpen} title={t('entryEditor.notFound')} />
+      </Screen>
+    );
+  }
+  return (
+    <EntryForm
+      key={entryId}
+      entryId={entryId}
+      original={original}
+      isFaceChosen={entryId !== undefined || face !== undefined}
+    />
+  );
+}
