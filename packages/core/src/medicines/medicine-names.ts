@@ -5,7 +5,7 @@ export type Medicine = Pick<Dose, 'name' | 'class'>;
 
 const STRENGTH_PATTERN = /\d+(?:[.,]\d+)?\s*(?:(?:mg|mcg|μg|g|ml)\b|%)?|\b(?:mg|mcg|ml)\b/g;
 const DOSAGE_FORM_PATTERN =
-  /\b(?:tablets?|tabs?|capsules?|caplets?|pills?|oral|nasal|spray|injection|suppository|odt|compress[ae]|tabletten?)\b|(?:od|rm|rpd|配合)?錠|カプセル|細粒|顆粒|点鼻液/g;
+  /\b(?:tablets?|tabs?|capsules?|caplets?|pills?|orale?|nasale?|spray|injection|suppository|odt|compress[ae]|tabletten?)\b|(?:od|rm|rpd|配合)?錠|カプセル|細粒|顆粒|点鼻液/g;
 const SEPARATOR_PATTERN = /[\s()[\].,/+&・®-]/g;
 const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
 const HIRAGANA_TO_KATAKANA_OFFSET = 0x60;

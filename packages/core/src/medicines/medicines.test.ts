@@ -8,6 +8,7 @@ describe('findMedicineClass', () => {
     ['  IBUPROFEN 400 mg tablets ', 'painkiller'],
     ['Ibuprofene 600mg Compressa', 'painkiller'],
     ['Naproxen (mg)', 'painkiller'],
+    ['Eletriptan 40mg Orale', 'triptan'],
     ['Zomig 2,5 mg nasal spray', 'triptan'],
     ['Co-codamol 30/500', 'combination'],
     ['Excedrin Migraine', 'combination'],
