@@ -1,2 +1,2 @@
-export { findMedicineClass } from './medicine-names';
+export { findMedicineClass, foldMedicineName } from './medicine-names';
 export * from './own-medicines';

@@ -13,6 +13,7 @@ import {
   type Tag,
 } from '../entries';
 import { MEDICATION_GROUP_BY_CLASS, type MedicationGroup } from '../medication';
+import { foldMedicineName } from '../medicines';
 import { fromEpochDay, toEpochDay, type DateRange, type LocalDate } from '../time';
 
 export type SummaryEntry = EntryTime & Pick<EntryFields, 'face' | 'symptoms' | 'doses' | 'tags' | 'impact'>;
@@ -39,7 +40,7 @@ export interface Frequency<T> {
 
 export interface MedicationSummary {
   dayCount: number;
-  /** Medicine names, most frequent first. Names that differ only in letter case or outer spaces are one medicine. */
+  /** Medicine names, most frequent first. Names that `foldMedicineName` makes equal are one medicine. */
   medicines: Frequency<string>[];
 }
 
@@ -87,6 +88,11 @@ export function summarizeRange(entries: readonly SummaryEntry[], range: DateRang
   };
 }
 
+/** Returns 0 for a medicine that `medication` does not list. */
+export function getMedicineDayCount(medication: MedicationSummary, name: string): number {
+  return medication.medicines.find(({ value }) => foldMedicineName(value) === foldMedicineName(name))?.dayCount ?? 0;
+}
+
 function listLoggedDays(entries: readonly SummaryEntry[]): LoggedDay[] {
   const entriesByDay = new Map<number, SummaryEntry[]>();
   for (const entry of entries) {
@@ -124,7 +130,7 @@ function summarizeMedication(days: readonly LoggedDay[], group: MedicationGroup)
     for (const dose of doses) {
       if (MEDICATION_GROUP_BY_CLASS[dose.class] !== group) continue;
       const name = dose.name.trim();
-      const key = name.toLowerCase();
+      const key = foldMedicineName(name);
       groupDates.add(date);
       medicinesByKey.set(key, { name, dates: (medicinesByKey.get(key)?.dates ?? new Set<LocalDate>()).add(date) });
     }

@@ -1,3 +1,1 @@
-export function DoctorSummaryScreen(): null {
-  return null;
-}
+export { DoctorSummaryScreen } from './DoctorSummaryScreen';

@@ -1,7 +1,2 @@
-export function MonthlyReviewScreen(): null {
-  return null;
-}
-
-export function HealthDataSettingsRow(): null {
-  return null;
-}
+export { HealthDataSettingsRow } from './HealthDataSettingsRow';
+export { MonthlyReviewScreen } from './MonthlyReviewScreen';

@@ -1,5 +1,6 @@
 import {
   computeDetailedCounts,
+  MIN_ENTRY_COUNT,
   YEARLY_WINDOW_DAYS,
   type BinnedDayCount,
   type ClassifiedDay,
@@ -20,13 +21,14 @@ import { useCounts } from './use-counts';
 
 export function YearlyCountsCard(): ReactNode {
   const { t } = useTranslation();
+  const counts = useCounts(YEARLY_WINDOW_DAYS);
+  const title = t('report.counts.yearlyTitle', { days: YEARLY_WINDOW_DAYS });
+  const cardProps = { testID: 'yearly-counts-card', icon: CalendarRange, title };
+  if (counts.comparison.entryCount >= MIN_ENTRY_COUNT) return <CountsCard {...cardProps} counts={counts} />;
   return (
-    <CountsCard
-      testID="yearly-counts-card"
-      icon={CalendarRange}
-      title={t('report.counts.yearlyTitle', { days: YEARLY_WINDOW_DAYS })}
-      counts={useCounts(YEARLY_WINDOW_DAYS)}
-    />
+    <Card {...cardProps}>
+      <Text color="secondaryText">{t('report.details.pending')}</Text>
+    </Card>
   );
 }
 

@@ -33,7 +33,7 @@ export function ReportScreen(): ReactNode {
       <MedicationCard />
       <ReportLinks />
       {hasDetailedCounts && hasResult && <DetailedCountCards days={counts.countedDays} />}
-      {hasDetailedCounts && hasEnoughEntries && <YearlyCountsCard />}
+      {hasDetailedCounts && <YearlyCountsCard />}
       <AlertsCard />
       {!hasDetailedCounts && (
         <ProPrompt title={t('report.details.proTitle')} message={t('report.details.proMessage')} />

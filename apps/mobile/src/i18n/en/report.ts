@@ -64,6 +64,7 @@ export const report = {
     dropNote: 'Drop days, by their largest fall within six hours. Small groups often differ by chance.',
     riseNote: 'On a rise day, pressure rose {{threshold}} or more within six hours.',
     swingNote: 'A swing is the day’s highest pressure minus its lowest.',
+    pending: 'This comparison, and your counts by size of drop, rises and swings, appear with your first result.',
     proTitle: 'Finer counts',
     proMessage: 'By size of drop, for rises and swings, and over a whole year',
   },

@@ -63,6 +63,7 @@ export const report: Translation<typeof en.report> = {
     dropNote: '気圧低下日を、6時間での最大の低下幅で分けています。日数が少ないと、偶然の差が出やすくなります。',
     riseNote: '気圧上昇日とは、6時間で{{threshold}}以上上がった日です。',
     swingNote: '変動幅は、その日の最高気圧と最低気圧の差です。',
+    pending: 'この比較と、低下の大きさ・上昇・変動幅ごとの集計は、最初の結果が出ると表示されます。',
     proTitle: 'くわしい集計',
     proMessage: '低下の大きさ別、上昇、変動幅、1年間の比較',
   },
