@@ -4,8 +4,10 @@ import type { Adapters } from '../../../apps/mobile/src/interfaces/adapters';
 import { ServicesContext } from '../../../apps/mobile/src/services/context';
 import { loadServices } from '../../../apps/mobile/src/services/services';
 import { ClockSection } from './ClockSection';
+import { WatchSection, WidgetSection } from './CompanionSections';
 import { OutboxSection } from './OutboxSection';
 import { PhoneSection } from './PhoneSection';
+import { SensorSection } from './SensorSection';
 
 function Sections({ adapters }: { adapters: Adapters }): ReactNode {
   const { data: services } = useQuery({
@@ -28,6 +30,9 @@ function Sections({ adapters }: { adapters: Adapters }): ReactNode {
         path="/dev/emails"
         formatItem={({ to, text }) => `${to}: ${text}`}
       />
+      <WatchSection />
+      <WidgetSection />
+      <SensorSection />
     </ServicesContext>
   );
 }

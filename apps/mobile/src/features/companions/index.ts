@@ -1,1 +1,2 @@
-export function useCompanionSync(): void {}
+export { registerCompanionTasks } from './companion-tasks';
+export { useCompanionSync } from './use-companion-sync';
