@@ -41,7 +41,7 @@ describe('getDayHours', () => {
     { zone: 'America/Denver', date: '2026-11-01', expected: 25 },
     { zone: 'America/Denver', date: '2027-03-14', expected: 23 },
     { zone: 'America/Santiago', date: '2026-09-06', expected: 23 },
-    { zone: 'America/Havana', date: '2026-11-01', expected: 25 },
+    { zone: 'America/Havana', date: '2025-11-02', expected: 25 },
     { zone: 'Asia/Kathmandu', date: '2027-01-01', expected: 24 },
   ])('gives $date in $zone $expected hours', ({ zone, date, expected }) => {
     const { startHour, endHour } = getDayHours(date, zone);
