@@ -10,6 +10,7 @@ export * from './EmptyState';
 export * from './FaceIcon';
 export * from './FacePicker';
 export * from './Icon';
+export * from './LabeledBar';
 export * from './List';
 export * from './ProPrompt';
 export * from './ProgressBar';

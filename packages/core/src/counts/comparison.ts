@@ -38,3 +38,7 @@ export function compareDropDays(days: readonly ClassifiedDay[], entryCount: numb
     result: hasResult ? compareUnwellShares(dropDays, otherDays) : null,
   };
 }
+
+export function toPercent(count: number, totalCount: number): number {
+  return Math.round((100 * count) / totalCount);
+}

@@ -1,8 +1,7 @@
 import type { Frequency } from '@pressure-log/core/summary';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../ui';
-import { LabeledBar } from '../report';
+import { Card, LabeledBar } from '../../ui';
 
 const MAX_ROW_COUNT = 5;
 

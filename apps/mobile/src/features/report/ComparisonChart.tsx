@@ -1,10 +1,9 @@
-import type { DropDayComparison } from '@pressure-log/core/counts';
+import { toPercent, type DropDayComparison } from '@pressure-log/core/counts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
 import { spacing, Text, typography, useTheme } from '../../ui';
-import { toPercent } from './report-text';
 
 const CHART_HEIGHT = 148;
 const BAR_WIDTH = 64;

@@ -3,8 +3,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEntries, useToday } from '../../services/hooks';
-import { Card, Text } from '../../ui';
-import { LabeledBar } from './LabeledBar';
+import { Card, LabeledBar, Text } from '../../ui';
 import { OveruseNotice } from './OveruseNotice';
 
 export function MedicationCard(): ReactNode {

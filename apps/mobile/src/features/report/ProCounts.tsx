@@ -14,9 +14,8 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../i18n/use-formatter';
-import { Card, Text, type ColorName } from '../../ui';
+import { Card, ShareBar, Text, type ColorName } from '../../ui';
 import { CountsCard } from './CountsCard';
-import { ShareBar } from './ShareBar';
 import { useCounts } from './use-counts';
 
 export function YearlyCountsCard(): ReactNode {

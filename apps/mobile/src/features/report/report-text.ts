@@ -41,7 +41,3 @@ export function describeMedicationUse(use: MedicationUse, t: TFunction): string[
       : t(`report.medication.${status}`, { group: t(`vocabulary.medicationGroups.${group}`), dayCount, limitDays }),
   );
 }
-
-export function toPercent(count: number, totalCount: number): number {
-  return Math.round((100 * count) / totalCount);
-}

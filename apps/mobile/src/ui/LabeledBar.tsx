@@ -1,6 +1,10 @@
+import { toPercent } from '@pressure-log/core/counts';
 import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar, spacing, Text } from '../../ui';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+import { spacing } from './theme';
 
 export function LabeledBar({
   valueText,
@@ -17,6 +21,14 @@ export function LabeledBar({
       <ProgressBar {...barProps} />
     </View>
   );
+}
+
+/** A `LabeledBar` that appends its percentage to `valueText`. */
+export function ShareBar({ valueText, ...barProps }: ComponentProps<typeof LabeledBar>): ReactNode {
+  const { t } = useTranslation();
+  const { value, maxValue } = barProps;
+  const suffix = maxValue === 0 ? '' : ` · ${t('report.percent', { percent: toPercent(value, maxValue) })}`;
+  return <LabeledBar {...barProps} valueText={valueText + suffix} />;
 }
 
 const styles = StyleSheet.create({
