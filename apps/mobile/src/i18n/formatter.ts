@@ -37,6 +37,12 @@ export interface Formatter {
   formatPressureValue: (tenths: number) => string;
   formatDate: (date: LocalDate, style: DateStyle) => string;
   formatTime: (time: LocalTime) => string;
+  /** Formats a whole hour briefly: "9 AM" or "09:00". */
+  formatHour: (time: LocalTime) => string;
+}
+
+function parseTime(time: LocalTime): number {
+  return Date.parse(`2000-01-01T${time}:00Z`);
 }
 
 /** Formats wall-clock values as if they were UTC, so that the tzdata of the runtime is never consulted. */
@@ -50,12 +56,14 @@ export function createFormatter(options: FormatOptions): Formatter {
       ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
       : { hour: 'numeric', minute: '2-digit', hour12: true },
   );
+  const hourFormat = uses24HourClock ? timeFormat : createFormat({ hour: 'numeric', hour12: true });
   return {
     unit,
     firstDayOfWeek,
     formatPressure: (tenths) => formatPressure(tenths, unit),
     formatPressureValue: (tenths) => formatPressureValue(tenths, unit),
     formatDate: (date, style) => getDateFormat(style).format(Date.parse(date)),
-    formatTime: (time) => timeFormat.format(Date.parse(`2000-01-01T${time}:00Z`)),
+    formatTime: (time) => timeFormat.format(parseTime(time)),
+    formatHour: (time) => (time.endsWith(':00') ? hourFormat : timeFormat).format(parseTime(time)),
   };
 }

@@ -1,5 +1,63 @@
+import {
+  cellNameResponseSchema,
+  locationSearchResponseSchema,
+  MAX_SEARCH_QUERY_LENGTH,
+} from '@pressure-log/core/geocoding';
+import { snapToGrid } from '@pressure-log/core/pressure';
+import { LANGUAGES } from '@pressure-log/core/settings';
+import { z } from 'zod';
 import type { FeatureContext, ServerFeature } from '../feature';
+import { buildCellIndex, findCellCity, type CellIndex } from './cell-index';
+import { loadCities, type City } from './cities';
+import { resolveCityTimeZone } from './city-time-zone';
+import { getCityName, getCountryName, getRegionName } from './display-names';
+import { buildSearchIndex, searchCities, type SearchIndex } from './search-index';
 
+const languageSchema = z.enum(LANGUAGES).default('en');
+
+function createDegreesSchema(maxDegrees: number): z.ZodType<number, string> {
+  return z.string().trim().min(1).pipe(z.coerce.number<string>().min(-maxDegrees).max(maxDegrees));
+}
+
+const searchSchema = {
+  summary: 'Finds cities by the start of their name in any language',
+  querystring: z.object({ query: z.string().trim().min(1).max(MAX_SEARCH_QUERY_LENGTH), language: languageSchema }),
+  response: { 200: locationSearchResponseSchema },
+};
+
+const reverseSchema = {
+  summary: 'Names the grid cell that contains a position',
+  querystring: z.object({ lat: createDegreesSchema(90), lon: createDegreesSchema(180), language: languageSchema }),
+  response: { 200: cellNameResponseSchema },
+};
+
+/** The table and each index are built by the first request that needs them. */
 export function createGeocodingFeature(_context: FeatureContext): ServerFeature {
-  return {};
+  let cities: Promise<City[]> | undefined;
+  let searchIndex: Promise<SearchIndex> | undefined;
+  let cellIndex: Promise<CellIndex> | undefined;
+  const getCities = (): Promise<City[]> => (cities ??= loadCities());
+
+  return {
+    registerRoutes(app) {
+      app.get('/geocoding/search', { schema: searchSchema }, async ({ query: { query, language } }) => {
+        searchIndex ??= getCities().then(buildSearchIndex);
+        const matches = searchCities(await searchIndex, query).map((city) => ({
+          id: city.id,
+          name: getCityName(city, language, query),
+          region: getRegionName(city, language),
+          country: getCountryName(city, language),
+          cell: snapToGrid(city),
+          timeZone: resolveCityTimeZone(city),
+        }));
+        return { matches };
+      });
+
+      app.get('/geocoding/reverse', { schema: reverseSchema }, async ({ query }) => {
+        cellIndex ??= getCities().then(buildCellIndex);
+        const city = findCellCity(await cellIndex, snapToGrid(query));
+        return { name: city && getCityName(city, query.language) };
+      });
+    },
+  };
 }

@@ -1,0 +1,80 @@
+import type { City } from './cities';
+import { buildCityIndex } from './city-index';
+import { getCountryName, getRegionName } from './display-names';
+
+const MAX_MATCH_COUNT = 12;
+/** Places whose population is recorded as 0 still rank by how well they match. */
+const MIN_POPULATION = 500;
+const COUNTRY_ABBREVIATIONS: Partial<Record<string, string>> = { US: 'usa', GB: 'uk', AE: 'uae' };
+
+interface SearchItem {
+  city: City;
+  /** The normalized names, each enclosed in commas, with the main name first. */
+  names: string;
+}
+
+/** Maps a character to the cities that have a name starting with it. */
+export type SearchIndex = ReadonlyMap<string, SearchItem[]>;
+
+/** Removes case, accents, character width and punctuation. Commas remain. */
+function normalizeText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|['’‘ʻ]/g, '')
+    .normalize('NFC')
+    .replace(/[^\p{L}\p{M}\p{N},]+/gu, ' ')
+    .replace(/ ?, ?/g, ',')
+    .replace(/\bst\b(?= )/g, 'saint')
+    .trim();
+}
+
+export function buildSearchIndex(cities: readonly City[]): Promise<SearchIndex> {
+  return buildCityIndex(cities, (city) => {
+    const names = [...new Set(normalizeText(`${city.name},${city.asciiName},${city.alternateNames}`).split(','))];
+    return { item: { city, names: `,${names.join(',')},` }, keys: new Set(names.map((name) => name.charAt(0))) };
+  });
+}
+
+/** Returns the factor by which the population counts toward the rank; 0 if no name starts with `prefix`. */
+function getMatchWeight(names: string, prefix: string): number {
+  if (!names.includes(`,${prefix}`)) return 0;
+  if (names.startsWith(`,${prefix},`)) return 1000;
+  if (names.startsWith(`,${prefix}`)) return 50;
+  return names.includes(`,${prefix},`) ? 30 : 1;
+}
+
+function isInArea(city: City, areaWords: readonly string[]): boolean {
+  const areaNames = [
+    city.regionCode,
+    city.countryCode,
+    COUNTRY_ABBREVIATIONS[city.countryCode],
+    ...(['en', 'ja'] as const).flatMap((language) => [getRegionName(city, language), getCountryName(city, language)]),
+  ];
+  const areaText = ` ${normalizeText(areaNames.join(' '))}`;
+  return areaWords.every((word) => areaText.includes(` ${word}`));
+}
+
+/** Matches the start of any name, optionally followed by a region or country: "sao pa", "Paris, TX". */
+export function searchCities(index: SearchIndex, query: string): City[] {
+  const words = normalizeText(query).split(/[ ,]+/).filter(Boolean);
+  if (words[0] === undefined) return [];
+  const firstWord = `,${words[0]}`;
+  const candidates = (index.get(words[0].charAt(0)) ?? []).filter(({ names }) => names.includes(firstWord));
+
+  for (let nameWordCount = words.length; nameWordCount > 0; nameWordCount--) {
+    const prefix = words.slice(0, nameWordCount).join(' ');
+    const areaWords = words.slice(nameWordCount);
+    const hasWholeWords = (names: string): boolean => names.includes(`,${prefix},`) || names.includes(`,${prefix} `);
+    const matches = candidates
+      .filter(({ city, names }) => areaWords.length === 0 || (hasWholeWords(names) && isInArea(city, areaWords)))
+      .map(({ city, names }) => ({
+        city,
+        score: getMatchWeight(names, prefix) * Math.max(city.population, MIN_POPULATION),
+      }))
+      .filter(({ score }) => score > 0)
+      .sort((first, second) => second.score - first.score);
+    if (matches.length > 0) return matches.slice(0, MAX_MATCH_COUNT).map(({ city }) => city);
+  }
+  return [];
+}
