@@ -41,7 +41,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const mergeHandlers = features.flatMap((feature) => feature.mergeAccounts ?? []);
   features.push(createAccountsFeature(context, mergeHandlers));
 
-  const app = await createHttpApp(dependencies);
+  const app = await createHttpApp(context);
   for (const { registerRoutes, close } of features) {
     await registerRoutes?.(app);
     if (close !== undefined) app.addHook('onClose', close);

@@ -17,6 +17,11 @@ export function parseEnvironment<T>(schema: z.ZodType<T>, environment: Environme
 
 export const portSchema = z.coerce.number().int().min(0).max(65_535);
 
+const addressListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((address) => address.trim()))
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected an IP address or a CIDR range')));
+
 const serverConfigSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected postgres://user:password@host:port/database'),
@@ -24,6 +29,7 @@ const serverConfigSchema = z
     HOST: z.string().default('0.0.0.0'),
     PORT: portSchema.default(3000),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
+    TRUSTED_PROXIES: addressListSchema.default([]),
   })
   .transform((variables) => ({
     databaseUrl: variables.DATABASE_URL,
@@ -31,6 +37,8 @@ const serverConfigSchema = z
     host: variables.HOST,
     port: variables.PORT,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
+    /** The peers whose X-Forwarded-For header identifies the client. */
+    trustedProxies: variables.TRUSTED_PROXIES,
   }));
 export type ServerConfig = z.infer<typeof serverConfigSchema>;
 

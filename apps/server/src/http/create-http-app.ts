@@ -1,5 +1,7 @@
+import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import fastify, { type FastifyBaseLogger } from 'fastify';
+import { sql } from 'drizzle-orm';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyReply, type FastifyRequest } from 'fastify';
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -7,24 +9,75 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-import type { BaseDependencies, HttpApp } from '../feature';
-import { handleError } from './errors';
+import type { FeatureContext, HttpApp } from '../feature';
+import { handleError, HttpError } from './errors';
+import { registerRateLimits } from './rate-limits';
 
-export async function createHttpApp({ logger }: BaseDependencies): Promise<HttpApp> {
+/** A route that takes a larger body sets its own `bodyLimit`. */
+const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 180_000;
+const HEALTH_TIMEOUT_MS = 5000;
+
+/** Logs one line per request, with the route pattern and never the URL, whose query holds coordinates. */
+class RequestLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(error: Error | null | undefined, request: FastifyRequest, reply: FastifyReply): void {
+    const fields = { req: request, res: reply, err: error, durationMs: Math.round(reply.elapsedTime) };
+    reply.log[error ? 'error' : 'info'](fields, 'Request completed');
+  }
+
+  override headersAlreadySent(error: Error, request: FastifyRequest): void {
+    request.log.warn({ req: request, err: error }, 'The reply was already sent');
+  }
+}
+
+export async function createHttpApp({
+  authenticateRequest,
+  config,
+  database,
+  logger,
+}: FeatureContext): Promise<HttpApp> {
   const loggerInstance: FastifyBaseLogger = logger;
-  const app = fastify({ loggerInstance }).withTypeProvider<ZodTypeProvider>();
+  const app = fastify({
+    loggerInstance,
+    logController: new RequestLogController(),
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.trustedProxies,
+  }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.decorateRequest('accountId', '');
   app.decorateRequest('sessionId', '');
+  await app.register(helmet);
+  await registerRateLimits(app, config);
+  app.setNotFoundHandler(() => {
+    throw new HttpError(404, 'route_not_found', 'No route has this method and path');
+  });
+
   await app.register(swagger, {
-    openapi: { info: { title: 'Pressure Log API', version: '1.0.0' } },
-    transform: jsonSchemaTransform,
+    openapi: {
+      info: { title: 'Pressure Log API', version: '1.0.0' },
+      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
+    },
+    transform(operation) {
+      const isAuthenticated = [operation.route.onRequest].flat().includes(authenticateRequest);
+      const schema = { ...operation.schema, ...(isAuthenticated && { security: [{ accessToken: [] }] }) };
+      return jsonSchemaTransform({ ...operation, schema });
+    },
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
-  app.get('/health', { schema: { response: { 200: z.object({ status: z.literal('ok') }) } } }, () => ({
-    status: 'ok' as const,
-  }));
+  app.route({
+    method: 'GET',
+    url: '/health',
+    handlerTimeout: HEALTH_TIMEOUT_MS,
+    schema: { summary: 'Check the server and its database', response: { 200: z.object({ status: z.literal('ok') }) } },
+    async handler() {
+      await database.execute(sql`select 1`);
+      return { status: 'ok' as const };
+    },
+  });
   return app;
 }

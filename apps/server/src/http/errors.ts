@@ -1,5 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+const RETRY_AFTER_SECONDS = 5;
+
 /** Thrown by a handler to reply with `{ code, message }`. The message must not quote user data. */
 export class HttpError extends Error {
   constructor(
@@ -10,6 +12,21 @@ export class HttpError extends Error {
   ) {
     super(message);
   }
+}
+
+/** Socket errors, and the SQLSTATEs of a server that is starting, stopping, full, read-only or refusing this client. */
+const UNAVAILABLE_CODE_PATTERN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|(08|28|53)...|57P..|25006|3D000|55000)$/;
+/** pg reports a lost connection and a connection timeout without a code. */
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+function isUnavailabilityError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  const { code = '', message, cause } = error as NodeJS.ErrnoException;
+  return (
+    UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(message) || isUnavailabilityError(cause)
+  );
 }
 
 export function handleError(
@@ -24,5 +41,11 @@ export function handleError(
     return reply.code(error.statusCode).send({ code: 'invalid_request', message: error.message });
   }
   request.log.error({ err: error }, 'Request failed');
+  if (error.statusCode === 503 || isUnavailabilityError(error)) {
+    return reply
+      .code(503)
+      .header('retry-after', RETRY_AFTER_SECONDS)
+      .send({ code: 'service_unavailable', message: 'The database or another required service is unavailable' });
+  }
   return reply.code(500).send({ code: 'internal_error', message: 'The server could not complete the request' });
 }

@@ -14,6 +14,8 @@ import { storeRecords } from './store-records';
 
 export { storeRecords };
 
+const SYNC_TIMEOUT_MS = 40_000;
+
 const mergeAccounts: AccountMergeHandler = async (transaction, { mergedAccountId, survivingAccountId }) => {
   const { syncVersion: maxVersion } = await lockAccount(transaction, mergedAccountId);
   for (let afterVersion = 0; afterVersion < maxVersion;) {
@@ -37,6 +39,7 @@ export function createSyncFeature(context: FeatureContext): ServerFeature {
         method: 'POST',
         url: '/sync',
         onRequest: context.authenticateRequest,
+        handlerTimeout: SYNC_TIMEOUT_MS,
         bodyLimit: MAX_SYNC_BODY_BYTES,
         schema: {
           summary: 'Push and pull entries, locations and settings, and read the account state',

@@ -129,4 +129,8 @@ CREATE UNIQUE INDEX "alert_events_cell_index" ON "alert_events" USING btree ("dr
 CREATE INDEX "alert_events_pending_index" ON "alert_events" USING btree ("next_attempt_at") WHERE "alert_events"."next_attempt_at" is not null;--> statement-breakpoint
 CREATE INDEX "device_tokens_account_index" ON "device_tokens" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "entries_version_index" ON "entries" USING btree ("account_id","version");--> statement-breakpoint
+CREATE INDEX "locations_time_zone_index" ON "locations" USING btree ("time_zone");--> statement-breakpoint
+CREATE INDEX "settings_evening_index" ON "settings" USING btree ("time_zone","evening_time");--> statement-breakpoint
+CREATE INDEX "settings_morning_index" ON "settings" USING btree ("time_zone","morning_time");--> statement-breakpoint
+CREATE INDEX "settings_heads_up_index" ON "settings" USING btree ("account_id") WHERE "settings"."heads_up_on";--> statement-breakpoint
 CREATE INDEX "tombstones_version_index" ON "tombstones" USING btree ("account_id","version");

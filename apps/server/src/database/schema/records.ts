@@ -1,5 +1,6 @@
 import type { EntryFields } from '@pressure-log/core/entries';
 import type { Settings } from '@pressure-log/core/settings';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -40,7 +41,10 @@ export const locations = pgTable(
     followsDevice: boolean().notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
   },
-  (table) => [primaryKey({ columns: [table.accountId, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.accountId, table.id] }),
+    index('locations_time_zone_index').on(table.timeZone),
+  ],
 );
 
 export const settings = pgTable(
@@ -58,7 +62,14 @@ export const settings = pgTable(
     eveningTime: text().notNull(),
     morningTime: text().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.accountId] })],
+  (table) => [
+    primaryKey({ columns: [table.accountId] }),
+    index('settings_evening_index').on(table.timeZone, table.eveningTime),
+    index('settings_morning_index').on(table.timeZone, table.morningTime),
+    index('settings_heads_up_index')
+      .on(table.accountId)
+      .where(sql`${table.headsUpOn}`),
+  ],
 );
 
 /** The fields are one document, because the server only merges and returns them and never queries by them. */
