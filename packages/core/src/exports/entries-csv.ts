@@ -1,0 +1,69 @@
+import Papa from 'papaparse';
+import { getEntryDateTime, getEntryPressureTenths, isAddedLater, isUnwell, type Entry } from '../entries';
+import { formatPressureValue } from '../pressure';
+import type { Language } from '../settings';
+import { VOCABULARY } from '../vocabulary';
+import { CSV_LIST_SEPARATOR, formatCsvDoses, formatCsvText } from './csv-cells';
+
+/** The header of the CSV export, in every language. Imports and users' spreadsheets depend on these names. */
+export const CSV_COLUMNS = [
+  'date',
+  'time',
+  'face',
+  'feeling',
+  'unwell',
+  'pressure_hpa',
+  'symptoms',
+  'medications',
+  'tags',
+  'impact',
+  'note',
+  'added_later',
+  'latitude',
+  'longitude',
+  'time_zone',
+  'utc_offset_minutes',
+  'logged_for',
+  'created_at',
+  'source',
+  'id',
+  'import_batch_id',
+  'import_fingerprint',
+] as const;
+export type CsvColumn = (typeof CSV_COLUMNS)[number];
+
+function createRow(entry: Entry, language: Language): Record<CsvColumn, string | number> {
+  const { faces, symptoms, tags } = VOCABULARY[language];
+  const { date, time } = getEntryDateTime(entry);
+  const pressureTenths = getEntryPressureTenths(entry);
+  return {
+    date,
+    time,
+    face: entry.face,
+    feeling: faces[entry.face],
+    unwell: isUnwell(entry) ? 'yes' : 'no',
+    pressure_hpa: pressureTenths === null ? '' : formatPressureValue(pressureTenths, 'hPa'),
+    symptoms: entry.symptoms.map((symptom) => symptoms[symptom]).join(CSV_LIST_SEPARATOR),
+    medications: formatCsvDoses(entry.doses),
+    tags: entry.tags.map((tag) => tags[tag]).join(CSV_LIST_SEPARATOR),
+    impact: entry.impact ?? '',
+    note: formatCsvText(entry.note),
+    added_later: entry.source !== 'import' && isAddedLater(entry) ? 'yes' : 'no',
+    latitude: entry.cell?.lat ?? '',
+    longitude: entry.cell?.lon ?? '',
+    time_zone: entry.timeZone,
+    utc_offset_minutes: entry.utcOffsetMinutes,
+    logged_for: new Date(entry.loggedFor).toISOString(),
+    created_at: new Date(entry.createdAt).toISOString(),
+    source: entry.source,
+    id: entry.id,
+    import_batch_id: entry.importOrigin?.batchId ?? '',
+    import_fingerprint: formatCsvText(entry.importOrigin?.fingerprint ?? ''),
+  };
+}
+
+/** Returns RFC 4180 text with a row per entry. Without the byte order mark Excel does not decode it as UTF-8. */
+export function formatEntriesCsv(entries: readonly Entry[], language: Language): string {
+  const data = entries.map((entry) => createRow(entry, language));
+  return Papa.BYTE_ORDER_MARK + Papa.unparse({ fields: [...CSV_COLUMNS], data });
+}
