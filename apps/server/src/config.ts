@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
@@ -13,6 +14,29 @@ export function parseEnvironment<T>(schema: z.ZodType<T>, environment: Environme
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
   throw new StartupError(`Invalid configuration. ${problems.join('. ')}.`);
+}
+
+/** Returns null if none of the variables is set. A partial set of them is a startup error. */
+export function parseOptionalEnvironment<TSchema extends z.ZodObject>(
+  schema: TSchema,
+  environment: Environment,
+): z.infer<TSchema> | null {
+  const isConfigured = Object.keys(schema.shape).some((variable) => environment[variable]);
+  return isConfigured ? (parseEnvironment(schema, environment) as z.infer<TSchema>) : null;
+}
+
+/** Accepts a PEM key whose line breaks are real or written as `\n`, as in a service account file. */
+export function createPrivateKeySchema(keyType: 'ec' | 'rsa'): z.ZodType<string> {
+  return z
+    .string()
+    .transform((text) => text.replaceAll('\\n', '\n'))
+    .refine((pem) => {
+      try {
+        return createPrivateKey(pem).asymmetricKeyType === keyType;
+      } catch {
+        return false;
+      }
+    }, `Expected an ${keyType.toUpperCase()} private key in PEM format`);
 }
 
 export const portSchema = z.coerce.number().int().min(0).max(65_535);

@@ -1,11 +1,26 @@
-import type { AdapterContext, FeatureContext, ServerFeature } from '../feature';
+import type { FeatureContext, ServerFeature } from '../feature';
+import type { BillingDependencies } from './adapters';
+import { mergeEntitlements } from './entitlements';
+import { registerBillingRoutes } from './routes';
+import { deleteObsoletePeriods, refreshExpiringPlaySubscriptions } from './tasks';
 
-export type BillingDependencies = { storeVerifiers?: never };
+export { createBillingAdapters, type BillingDependencies } from './adapters';
+export { isAccountPro } from './entitlements';
 
-export function createBillingAdapters(_context: AdapterContext): BillingDependencies {
-  return {};
-}
-
-export function createBillingFeature(_context: FeatureContext & BillingDependencies): ServerFeature {
-  return {};
+export function createBillingFeature(context: FeatureContext & BillingDependencies): ServerFeature {
+  const playVerifier = context.storeVerifiers['google-play'];
+  return {
+    mergeAccounts: mergeEntitlements,
+    registerRoutes: (app) => registerBillingRoutes(app, context, context.storeVerifiers),
+    recurringTasks: [
+      {
+        name: 'refresh-play-subscriptions',
+        cronPattern: '*/10 * * * *',
+        async run(signal) {
+          if (playVerifier !== null) await refreshExpiringPlaySubscriptions(context, playVerifier, signal);
+        },
+      },
+      { name: 'delete-subscription-periods', cronPattern: '41 3 * * *', run: () => deleteObsoletePeriods(context) },
+    ],
+  };
 }
