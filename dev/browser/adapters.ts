@@ -28,7 +28,7 @@ export function createBrowserAdapters(clock: Clock): Adapters {
     openStores,
     backgroundRefresh: createFakeBackgroundRefresh(),
     barometer: createFakeBarometer(),
-    billing: createFakeBilling(),
+    billing: createFakeBilling(clock),
     dateTimePicker: createFakeDateTimePicker(),
     filePicker: createFakeFilePicker(),
     fileSharer: createFakeFileSharer(),

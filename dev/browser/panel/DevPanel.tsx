@@ -7,6 +7,7 @@ import { ClockSection } from './ClockSection';
 import { WatchSection, WidgetSection } from './CompanionSections';
 import { OutboxSection } from './OutboxSection';
 import { PhoneSection } from './PhoneSection';
+import { StoreSection } from './StoreSection';
 import { SensorSection } from './SensorSection';
 
 function Sections({ adapters }: { adapters: Adapters }): ReactNode {
@@ -20,6 +21,7 @@ function Sections({ adapters }: { adapters: Adapters }): ReactNode {
     <ServicesContext value={services}>
       <PhoneSection />
       <ClockSection />
+      <StoreSection />
       <OutboxSection<{ title: string; body: string }>
         title="Pushes"
         path="/dev/pushes"

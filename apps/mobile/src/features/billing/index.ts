@@ -1,9 +1,3 @@
-export function PaywallScreen(): null {
-  return null;
-}
-
-export function SubscriptionSettingsRow(): null {
-  return null;
-}
-
-export function usePurchaseRecovery(): void {}
+export { PaywallScreen } from './PaywallScreen';
+export { SubscriptionSettingsRow } from './SubscriptionSettingsRow';
+export { usePurchaseRecovery } from './use-purchase-recovery';

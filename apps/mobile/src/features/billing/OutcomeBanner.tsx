@@ -1,0 +1,25 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { Banner } from '../../ui';
+import type { BillingOutcome } from './purchases';
+
+const APPEARANCES = {
+  pending: { tone: 'accent', icon: Hourglass },
+  unconfirmed: { tone: 'accent', icon: Hourglass },
+  cancelled: { tone: 'neutral', icon: Info },
+  nothingToRestore: { tone: 'neutral', icon: Info },
+  serverUnavailable: { tone: 'caution', icon: CircleAlert },
+  purchaseFailed: { tone: 'caution', icon: CircleAlert },
+  restoreFailed: { tone: 'caution', icon: CircleAlert },
+} as const;
+
+export function OutcomeBanner({ outcome }: { outcome: Exclude<BillingOutcome, 'activated'> }): ReactNode {
+  const { t } = useTranslation();
+  const message = t(`billing.outcomes.${outcome}`);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return <Banner role="status" testID="paywall-outcome" {...APPEARANCES[outcome]} message={message} />;
+}
