@@ -58,6 +58,24 @@ CREATE TABLE "alert_events" (
 	"completed_endpoint_ids" bigint[] DEFAULT '{}' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "subscription_owners" (
+	"store" text NOT NULL,
+	"subscription_id" text NOT NULL,
+	"account_id" uuid NOT NULL,
+	CONSTRAINT "subscription_owners_store_subscription_id_pk" PRIMARY KEY("store","subscription_id")
+);
+--> statement-breakpoint
+CREATE TABLE "subscription_periods" (
+	"store" text NOT NULL,
+	"subscription_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"sequence" bigint NOT NULL,
+	"observed_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone,
+	"is_sandbox" boolean NOT NULL,
+	CONSTRAINT "subscription_periods_store_subscription_id_kind_pk" PRIMARY KEY("store","subscription_id","kind")
+);
+--> statement-breakpoint
 CREATE TABLE "device_tokens" (
 	"endpoint_id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "device_tokens_endpoint_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"account_id" uuid NOT NULL,
@@ -117,6 +135,7 @@ CREATE TABLE "tombstones" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_events" ADD CONSTRAINT "alert_events_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscription_owners" ADD CONSTRAINT "subscription_owners_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -127,6 +146,8 @@ CREATE INDEX "sessions_account_index" ON "sessions" USING btree ("account_id");-
 CREATE UNIQUE INDEX "alert_events_location_index" ON "alert_events" USING btree ("account_id","drop_date","location_id","kind");--> statement-breakpoint
 CREATE UNIQUE INDEX "alert_events_cell_index" ON "alert_events" USING btree ("drop_date","lat","lon","account_id","kind");--> statement-breakpoint
 CREATE INDEX "alert_events_pending_index" ON "alert_events" USING btree ("next_attempt_at") WHERE "alert_events"."next_attempt_at" is not null;--> statement-breakpoint
+CREATE INDEX "subscription_owners_account_id_index" ON "subscription_owners" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "subscription_periods_store_expires_at_index" ON "subscription_periods" USING btree ("store","expires_at");--> statement-breakpoint
 CREATE INDEX "device_tokens_account_index" ON "device_tokens" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "entries_version_index" ON "entries" USING btree ("account_id","version");--> statement-breakpoint
 CREATE INDEX "locations_time_zone_index" ON "locations" USING btree ("time_zone");--> statement-breakpoint
