@@ -30,7 +30,7 @@ export const monthlyReview = {
     unavailable: 'Health data is not available on this phone.',
     failed: 'Health data could not be read.',
     unwellDays: 'Unwell days',
-    sleep: 'Sleep the night before',
+    sleep: 'Sleep',
     heartRateVariability: 'Heart rate variability ({{method}})',
     restingHeartRate: 'Resting heart rate',
     duration: '{{hours}} h {{minutes}} min',

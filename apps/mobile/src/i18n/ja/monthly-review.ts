@@ -33,7 +33,7 @@ export const monthlyReview: Translation<typeof en.monthlyReview> = {
     unavailable: 'この端末ではヘルスケアデータを利用できません。',
     failed: 'ヘルスケアデータを読み取れませんでした。',
     unwellDays: '不調の日',
-    sleep: '前夜の睡眠',
+    sleep: '睡眠時間',
     heartRateVariability: '心拍変動（{{method}}）',
     restingHeartRate: '安静時心拍数',
     duration: '{{hours}}時間{{minutes}}分',
