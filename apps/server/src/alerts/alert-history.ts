@@ -1,4 +1,4 @@
-import { verifyAlert, type AlertEvent } from '@pressure-log/core/alerts';
+import { verifyAlert, type AlertHistory } from '@pressure-log/core/alerts';
 import { classifyDays, COUNT_WINDOW_DAYS, listRequiredSeries } from '@pressure-log/core/counts';
 import { convertPressure, getCellKey, type PressureSeries } from '@pressure-log/core/pressure';
 import { addDays, getDayHours, toLocalDate } from '@pressure-log/core/time';
@@ -14,7 +14,7 @@ import type { WeatherDependencies } from '../weather';
 export async function queryAlertHistory(
   { database, clock, weatherSource }: BaseDependencies & WeatherDependencies,
   accountId: string,
-): Promise<AlertEvent[]> {
+): Promise<AlertHistory> {
   const now = clock.getTime();
   const getFirstDate = (timeZone: string): string => addDays(toLocalDate(now, timeZone), -COUNT_WINDOW_DAYS);
   const rows = await database
@@ -31,7 +31,7 @@ export async function queryAlertHistory(
     const weather = await weatherSource.readCell(cell, range);
     if (weather !== null) seriesByCell.set(getCellKey(cell), weather.series);
   }
-  return classifyDays(days, seriesByCell).map(({ row, cell, ...day }) => {
+  const events = classifyDays(days, seriesByCell).map(({ row, cell, ...day }) => {
     const { updatedDropTenths, outcome } = verifyAlert(row, day, now);
     return {
       kind: row.kind,
@@ -45,6 +45,7 @@ export async function queryAlertHistory(
       outcome,
     };
   });
+  return { events, generatedAt: now };
 }
 
 /** Where both accounts have the same alert, that of the surviving account is kept. */

@@ -44,7 +44,7 @@ export function createAlertsFeature(context: AlertsContext): ServerFeature {
         url: '/alerts',
         onRequest: context.authenticateRequest,
         schema: { summary: 'Lists the alerts of the last 90 days', response: { 200: alertHistorySchema } },
-        handler: async (request) => ({ events: await queryAlertHistory(context, request.accountId) }),
+        handler: (request) => queryAlertHistory(context, request.accountId),
       });
     },
   };

@@ -32,11 +32,11 @@ export function createPushFeature(context: FeatureContext & PushDependencies): S
           body: deviceTokenSchema,
           response: { 204: z.void(), 503: apiErrorSchema },
         },
-        async handler({ accountId, body }, reply) {
+        async handler({ accountId, sessionId, body }, reply) {
           if (pushSenders[body.platform] === null) {
             throw new HttpError(503, 'push_unavailable', `Push is not configured for platform ${body.platform}`);
           }
-          await saveDeviceToken(database, accountId, body);
+          await saveDeviceToken(database, { accountId, sessionId }, body);
           return reply.code(204).send();
         },
       });

@@ -36,7 +36,11 @@ const alertEventSchema = z.object({
 });
 export type AlertEvent = z.infer<typeof alertEventSchema>;
 
-export const alertHistorySchema = z.object({ events: z.array(alertEventSchema).describe('Newest first') });
+export const alertHistorySchema = z.object({
+  events: z.array(alertEventSchema).describe('Newest first'),
+  generatedAt: instantSchema,
+});
+export type AlertHistory = z.infer<typeof alertHistorySchema>;
 
 /** A past day on which the user could have received an alert. */
 export interface MonitoredDay extends Pick<WindowDay, 'date' | 'hours'> {
@@ -80,23 +84,24 @@ export function groupAlertEvents(events: readonly AlertEvent[]): [AlertEvent, ..
 
 /**
  * Returns the days of the last 90 since alerts were set up. An earlier day, such as an imported one, could not have
- * had an alert, so it is neither an "other day" nor a missed drop.
+ * had an alert, so it is neither an "other day" nor a missed drop. Nor is a day that a cached history does not cover.
  */
 export function listMonitoredDays(inputs: {
-  events: readonly AlertEvent[];
+  history: AlertHistory;
   windowDays: readonly WindowDay[];
   currentLocation: Location;
   today: LocalDate;
 }): MonitoredDay[] {
-  const { events, windowDays, currentLocation, today } = inputs;
+  const { history, windowDays, currentLocation, today } = inputs;
   const setupDate = toLocalDate(currentLocation.createdAt, currentLocation.timeZone);
   return listDates({ startDate: addDays(today, -COUNT_WINDOW_DAYS), endDate: addDays(today, -1) })
-    .filter((date) => date > setupDate || events.some((event) => event.dropDate <= date))
+    .filter((date) => date > setupDate || history.events.some((event) => event.dropDate <= date))
     .map((date) => {
       const diaryDay = windowDays.find((day) => day.date === date) ?? null;
       const hours = diaryDay?.hours ?? getDayHours(date, currentLocation.timeZone);
       return { date, hours, cell: diaryDay?.cell ?? currentLocation.cell, diaryDay };
-    });
+    })
+.filter((day) => day.hours.endHour <= toEpochHour(history.generatedAt));
 }
 
 export function listMonitoredSeries(days: readonly MonitoredDay[]): SeriesRequest[] {

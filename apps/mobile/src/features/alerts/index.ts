@@ -1,13 +1,4 @@
-export function NotificationSettingsScreen(): null {
-  return null;
-}
-
-export function AlertsCard(): null {
-  return null;
-}
-
-export function NotificationsDeniedBanner(): null {
-  return null;
-}
-
-export function useAlertTasks(): void {}
+export { AlertsCard } from './AlertsCard';
+export { NotificationsDeniedBanner } from './NotificationsDeniedBanner';
+export { NotificationSettingsScreen } from './NotificationSettingsScreen';
+export { useAlertTasks } from './use-alert-tasks';
