@@ -37,7 +37,11 @@ export async function startFcmServer() {
       reply = createFcmError(400, 'INVALID_ARGUMENT', { field: 'message.data' });
     }
     if (headers.authorization !== `Bearer ${ACCESS_TOKEN}`) reply = createFcmError(401);
-    if (reply) response.code(reply.status).headers(reply.headers ?? {}).send(reply.body);
+    if (reply)
+      response
+        .code(reply.status)
+        .headers(reply.headers ?? {})
+        .send(reply.body);
   });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 

@@ -30,7 +30,9 @@ it('sends exactly the expected alerts of 2019 at four stations, each at its loca
   }
 
   // The pass one minute before each slot would send an alert that is scheduled too early.
-  const passTimes = new Set(replays.flatMap(({ slots }) => slots.flatMap(({ minute }) => [minute - MINUTE_MS, minute])));
+  const passTimes = new Set(
+    replays.flatMap(({ slots }) => slots.flatMap(({ minute }) => [minute - MINUTE_MS, minute])),
+  );
   for (const now of [...passTimes].sort((first, second) => first - second)) await runJobsAt(server, now);
 
   for (const { account, slots } of replays) {

@@ -25,7 +25,9 @@ it('delivers every alert once when one of two processes is killed during dispatc
     },
   };
   const server = await startTestServer({ createOverrides: () => ({ pushSenders: { ios: sender, android: null } }) });
-  const child = fork(new URL('../../../../test/support/stalled-push-process.ts', import.meta.url), [server.databaseUrl]);
+  const child = fork(new URL('../../../../test/support/stalled-push-process.ts', import.meta.url), [
+    server.databaseUrl,
+  ]);
   onTestFinished(async () => {
     child.kill('SIGKILL');
     gate.emit('open');
@@ -54,7 +56,8 @@ it('delivers every alert once when one of two processes is killed during dispatc
     }
   }
 
-  const runPass = () => server.recurringTasks.find(({ name }) => name === 'dispatch-alerts').run(new AbortController().signal);
+  const runPass = () =>
+    server.recurringTasks.find(({ name }) => name === 'dispatch-alerts').run(new AbortController().signal);
   const childRequest = fetch(`${childUrl}/dev/jobs`, { method: 'POST' }).catch(() => 'interrupted');
   await runPass();
   await expect.poll(() => startedCounts.survivor + startedCounts.child, POLL_OPTIONS).toBe(ACCOUNT_COUNT);

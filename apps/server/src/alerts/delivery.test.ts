@@ -16,7 +16,10 @@ const EVENING = '2027-01-13T20:00+09:00';
 const [apns, fcm] = await Promise.all([startApnsServer(), startFcmServer()]);
 const server = await startTestServer({
   createOverrides: ({ clock }) => ({
-    pushSenders: { ios: createApnsSender(apns.senderOptions), android: createFcmSender({ ...fcm.senderOptions, clock }) },
+    pushSenders: {
+      ios: createApnsSender(apns.senderOptions),
+      android: createFcmSender({ ...fcm.senderOptions, clock }),
+    },
   }),
 });
 const hourly = createHourlyPressure({ '2027-01-14T09:00+09:00': 6 });
@@ -118,7 +121,7 @@ describe('PUT /device-token', () => {
   it('removes the token of a phone that signs out', async () => {
     const account = await createAccount('ios');
     await server.database.update(accounts).set({ email: 'user@example.com' });
-    await server.requestJson('DELETE', '/auth/session', account);
+    await server.requestJson('POST', '/auth/sign-out', account);
     expect(await countTokens(account)).toBe(0);
   });
 

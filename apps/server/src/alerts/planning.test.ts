@@ -50,7 +50,9 @@ describe('planning', () => {
     for (const [minute, dropHpa] of [4.1, 3.9, 4.3].entries()) {
       await setDrop(dropHpa);
       await runJobsAt(server, `2027-01-13T20:0${minute}-05:00`);
-      expect(await account.listEvents()).toMatchObject([{ forecastDropHpa: 4.1, updatedDropHpa: dropHpa, outcome: null }]);
+      expect(await account.listEvents()).toMatchObject([
+        { forecastDropHpa: 4.1, updatedDropHpa: dropHpa, outcome: null },
+      ]);
     }
     expect(await listKinds(account)).toEqual(['evening']);
 
@@ -135,7 +137,10 @@ describe('planning', () => {
   it("uses the phone's zone, language and unit, and does not repeat an alert after a zone change", async () => {
     const account = await createAccount({ settings: { timeZone: 'Asia/Kathmandu', language: 'ja', unit: 'inHg' } });
     await runJobsAt(server, '2027-01-13T20:00+05:45');
-    await server.database.update(settings).set({ timeZone: NEW_YORK.timeZone }).where(eq(settings.accountId, account.accountId));
+    await server.database
+      .update(settings)
+      .set({ timeZone: NEW_YORK.timeZone })
+      .where(eq(settings.accountId, account.accountId));
     await runJobsAt(server, EVENING);
     await runJobsAt(server, MORNING);
     expect(await account.listPushes()).toMatchObject([
@@ -164,9 +169,9 @@ it('keeps the history and the devices of both accounts in a merge', async () => 
   await runJobsAt(server, MORNING);
   const email = 'merge@example.com';
   for (const { accessToken } of [survivor, merged]) {
-    await server.requestJson('POST', '/auth/email/code', { accessToken, body: { email, language: 'en' } });
+    await server.requestJson('POST', '/account/email-code', { accessToken, body: { email, language: 'en' } });
     const body = { email, code: await readEmailCode(server, email), isMergeConfirmed: true };
-    await server.requestJson('POST', '/auth/email/link', { accessToken, body });
+    await server.requestJson('PUT', '/account/email', { accessToken, body });
   }
   expect(await survivor.listEvents()).toMatchObject([{ kind: 'morning' }, { kind: 'evening' }]);
 

@@ -8,7 +8,11 @@ import type { PushDevice } from './push-sender';
 const MAX_DEVICES_PER_ACCOUNT = 10;
 
 /** Moves a token that another account holds, and keeps only the account's most recently registered devices. */
-export async function saveDeviceToken(database: Database, { accountId, sessionId }: { accountId: string; sessionId: string }, device: DeviceToken): Promise<void> {
+export async function saveDeviceToken(
+  database: Database,
+  { accountId, sessionId }: { accountId: string; sessionId: string },
+  device: DeviceToken,
+): Promise<void> {
   const row = { ...device, accountId, sessionId, registeredAt: new Date() };
   await database.insert(deviceTokens).values(row).onConflictDoUpdate({ target: deviceTokens.token, set: row });
   const belongsToAccount = eq(deviceTokens.accountId, accountId);

@@ -34,7 +34,10 @@ describe('APNs sender', () => {
       'apns-collapse-id': 'collapse',
       'apns-expiration': String(NOW / 1000 + 3600),
     });
-    const token = await jwtVerify(headers.authorization.replace('bearer ', ''), createPublicKey(apns.providerPublicKey));
+    const token = await jwtVerify(
+      headers.authorization.replace('bearer ', ''),
+      createPublicKey(apns.providerPublicKey),
+    );
     expect(token).toMatchObject({ protectedHeader: { kid: 'KEY1234567' }, payload: { iss: 'TEAM123456' } });
   });
 

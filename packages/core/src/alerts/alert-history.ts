@@ -101,7 +101,7 @@ export function listMonitoredDays(inputs: {
       const hours = diaryDay?.hours ?? getDayHours(date, currentLocation.timeZone);
       return { date, hours, cell: diaryDay?.cell ?? currentLocation.cell, diaryDay };
     })
-.filter((day) => day.hours.endHour <= toEpochHour(history.generatedAt));
+    .filter((day) => day.hours.endHour <= toEpochHour(history.generatedAt));
 }
 
 export function listMonitoredSeries(days: readonly MonitoredDay[]): SeriesRequest[] {

@@ -17,7 +17,12 @@ function planAlert(kind, steps, startHour = 0) {
     Object.entries(steps).reduce((value, [hour, fall]) => (index - 24 >= Number(hour) ? value - fall : value), 10_200),
   );
   const dayDrops = findDayDrops({ startHour: dayHours.startHour - 24, tenths }, dayHours, DROP_DAY_RULE);
-  const slot = { kind, dropDate, scheduledAt: getInstant(startHour - 1), requiredStartHour: dayHours.startHour + startHour };
+  const slot = {
+    kind,
+    dropDate,
+    scheduledAt: getInstant(startHour - 1),
+    requiredStartHour: dayHours.startHour + startHour,
+  };
   return createAlert(slot, dayDrops);
 }
 

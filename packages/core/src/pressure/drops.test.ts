@@ -20,7 +20,9 @@ describe('findDrops', () => {
   });
 
   it('cuts a drop at the bounds of the range', () => {
-    expect(findDrops(series, { startHour: 3, endHour: 4 }, DROP_DAY_RULE)).toMatchObject([{ startHour: 3, endHour: 9 }]);
+    expect(findDrops(series, { startHour: 3, endHour: 4 }, DROP_DAY_RULE)).toMatchObject([
+      { startHour: 3, endHour: 9 },
+    ]);
   });
 
   it('finds no drop at a missing hour or at the end of the series', () => {

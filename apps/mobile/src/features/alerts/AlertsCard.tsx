@@ -54,7 +54,9 @@ function AlertReport({ history }: { history: AlertHistory }): ReactNode {
       <View style={styles.statistics}>
         <Statistic label={t('alerts.card.hits')} value={summary.hitCount} />
         <Statistic label={t('alerts.card.falseAlarms')} value={summary.falseAlarmCount} />
-        {summary.hasPressureHistory && <Statistic label={t('alerts.card.missedDrops')} value={summary.missedDropCount} />}
+        {summary.hasPressureHistory && (
+          <Statistic label={t('alerts.card.missedDrops')} value={summary.missedDropCount} />
+        )}
       </View>
       <Text variant="footnote" color="secondaryText">
         {t('alerts.card.verificationNote')}

@@ -12,7 +12,9 @@ const now = 60.5 * DAY_MS;
 const isDropDay = (epochDay) => epochDay % 4 === 0;
 const series = {
   startHour: 0,
-  tenths: Array.from({ length: 1500 }, (_, hour) => (hour % 24 === 12 && isDropDay((hour - 12) / 24) ? 10_050 : 10_100)),
+  tenths: Array.from({ length: 1500 }, (_, hour) =>
+    hour % 24 === 12 && isDropDay((hour - 12) / 24) ? 10_050 : 10_100,
+  ),
 };
 
 let diary;

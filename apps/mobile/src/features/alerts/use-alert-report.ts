@@ -21,7 +21,9 @@ export function useAlertHistory(): UseQueryResult<AlertHistory> {
   const query = useQuery({
     queryKey: ['alertHistory'],
     queryFn: () =>
-      session.runAuthenticated((accessToken) => http.requestJson({ method: 'GET', path: '/alerts', accessToken }, alertHistorySchema)),
+      session.runAuthenticated((accessToken) =>
+        http.requestJson({ method: 'GET', path: '/alerts', accessToken }, alertHistorySchema),
+      ),
     gcTime: Infinity,
     meta: { isPersisted: true },
   });

@@ -66,7 +66,8 @@ export const alerts = {
   locations: { title: 'Alerts by location', subtitle: 'Turn alerts on or off for each place' },
   card: {
     title: 'Alerts and your logs',
-    empty: 'No alerts yet. After the first one, you will see here how you felt on alert days and how the forecast held up.',
+    empty:
+      'No alerts yet. After the first one, you will see here how you felt on alert days and how the forecast held up.',
     offline: 'Your alerts will appear here once the app can connect.',
     failed: 'Your alerts could not be loaded.',
     alertDays: 'Alert days',

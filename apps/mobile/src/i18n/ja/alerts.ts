@@ -76,7 +76,8 @@ export const alerts: Translation<typeof en.alerts> = {
     hits: '的中',
     falseAlarms: '空振り',
     missedDrops: '見逃し',
-    verificationNote: '更新後の低下がしきい値に達した通知が「的中」、現在のしきい値に達したのに通知がなかった低下が「見逃し」です。',
+    verificationNote:
+      '更新後の低下がしきい値に達した通知が「的中」、現在のしきい値に達したのに通知がなかった低下が「見逃し」です。',
     outcome: { hit: '的中', falseAlarm: '空振り', open: '未確定' },
     forecast: { evening: '前夜の通知時の予報', morning: '朝の通知時の予報', headsUp: '直前通知時の予報' },
     updated: '更新後の予報',

@@ -18,5 +18,8 @@ export const deviceTokens = pgTable(
     /** Real time, because it is compared with the time at which a provider invalidated the token. */
     registeredAt: timestamp({ withTimezone: true }).notNull(),
   },
-  (table) => [index('device_tokens_account_index').on(table.accountId), index('device_tokens_session_index').on(table.sessionId)],
+  (table) => [
+    index('device_tokens_account_index').on(table.accountId),
+    index('device_tokens_session_index').on(table.sessionId),
+  ],
 );
