@@ -56,7 +56,7 @@ export async function startApnsServer() {
     },
     async close() {
       for (const session of sessions) session.destroy();
-      await once(server.close(), 'close');
+      await new Promise((resolve) => server.close(resolve));
     },
   };
   return mock;

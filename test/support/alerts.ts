@@ -21,7 +21,7 @@ export function createHourlyPressure(dropsHpa) {
 
 /** Creates an account with a device. The first location is the current one; `settings: null` stores no row. */
 export async function createSubscriber(server, { locations, settings = {}, platform = 'ios' }) {
-  const { accountId, accessToken } = await server.createAccount();
+  const { accountId, accessToken, refreshToken } = await server.createAccount();
   const syncColumns = { accountId, version: 1, fieldTimestamps: {} };
   const locationRows = locations.map((location, index) => ({
     ...syncColumns,
@@ -44,6 +44,7 @@ export async function createSubscriber(server, { locations, settings = {}, platf
   return {
     accountId,
     accessToken,
+    refreshToken,
     token,
     registerDevice,
     listEvents: async () => (await server.requestJson('GET', '/alerts', { accessToken })).events,

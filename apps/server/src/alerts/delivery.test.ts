@@ -88,13 +88,13 @@ describe('delivery', () => {
   });
 
   it.each([
-    ['ios', 0, { status: 410, body: { reason: 'Unregistered', timestamp: Date.now() + 3_600_000 } }],
+    ['ios', 0, { status: 410, body: { reason: 'Unregistered', timestamp: Date.UTC(2999, 0) } }],
     ['ios', 1, { status: 410, body: { reason: 'Unregistered', timestamp: 1 } }],
     ['ios', 0, { status: 400, body: { reason: 'BadDeviceToken' } }],
     ['ios', 1, { status: 403, body: { reason: 'InvalidProviderToken' } }],
     ['android', 0, createFcmError(404, 'UNREGISTERED')],
     ['android', 1, createFcmError(403, 'SENDER_ID_MISMATCH')],
-  ])('on %s keeps %i tokens and does not retry after %j', async (platform, tokenCount, reply) => {
+  ])('on %s keeps %i tokens and does not retry after permanent error %#', async (platform, tokenCount, reply) => {
     const account = await createAccount(platform);
     apns.getReply = fcm.getReply = () => reply;
     await runJobsAt(server, EVENING);
@@ -121,7 +121,7 @@ describe('PUT /device-token', () => {
   it('removes the token of a phone that signs out', async () => {
     const account = await createAccount('ios');
     await server.database.update(accounts).set({ email: 'user@example.com' });
-    await server.requestJson('POST', '/auth/sign-out', account);
+    await server.requestJson('POST', '/auth/sign-out', { body: { refreshToken: account.refreshToken } });
     expect(await countTokens(account)).toBe(0);
   });
 

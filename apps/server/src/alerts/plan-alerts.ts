@@ -8,6 +8,7 @@ import {
   type DayDrops,
   type PlanningWindow,
 } from '@pressure-log/core/alerts';
+import { CURRENT_LOCATION_ID } from '@pressure-log/core/locations';
 import { getCellKey, type PressureSeries } from '@pressure-log/core/pressure';
 import { resolveAlertRule } from '@pressure-log/core/settings';
 import { getTierLimits } from '@pressure-log/core/tiers';
@@ -79,9 +80,11 @@ export async function planAlerts(
   const slotCache = new Map<string, AlertSlot[]>();
   function listDueSlots(subscription: Subscription): DueSlot[] {
     if (subscription.locationIndex >= getTierLimits(subscription).locationCount) return [];
-    const { timeZone, eveningTime, morningTime, headsUpOn, headsUpHours, locationTimeZone } = subscription;
-    const keyParts = [timeZone, eveningTime, morningTime, headsUpOn, headsUpHours, locationTimeZone];
-    const slots = getOrCompute(slotCache, keyParts, () => listAlertSlots(subscription, locationTimeZone, window));
+    const { timeZone, eveningTime, morningTime, headsUpOn, headsUpHours } = subscription;
+    const location = { id: subscription.locationId, timeZone: subscription.locationTimeZone };
+    const isCurrent = location.id === CURRENT_LOCATION_ID;
+    const keyParts = [timeZone, eveningTime, morningTime, headsUpOn, headsUpHours, location.timeZone, isCurrent];
+    const slots = getOrCompute(slotCache, keyParts, () => listAlertSlots(subscription, location, window));
     return slots.map((slot) => ({ subscription, slot }));
   }
 

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { CURRENT_LOCATION_ID } from '../locations';
 import { DEFAULT_SETTINGS } from '../settings';
 import { DAY_MS, MINUTE_MS } from '../time';
 import { listAlertSlots, listWallClockRanges } from './schedule';
 
 function listSlotsAt(time, changes, locationTimeZone = changes.timeZone) {
   const now = Date.parse(time);
-  return listAlertSlots({ ...DEFAULT_SETTINGS, ...changes }, locationTimeZone, { startTime: now, now });
+  return listAlertSlots({ ...DEFAULT_SETTINGS, ...changes }, { timeZone: locationTimeZone }, { startTime: now, now });
 }
 
 it.each([
@@ -26,7 +27,11 @@ it("takes the time from the phone's zone and dropDate from the location's", () =
 
 it('lists no heads-up whose drop has started', () => {
   const window = { startTime: Date.parse('2027-01-14T10:00Z'), now: Date.parse('2027-01-14T12:00Z') };
-  const slots = listAlertSlots({ ...DEFAULT_SETTINGS, headsUpOn: true, headsUpHours: 1 }, 'UTC', window);
+  const slots = listAlertSlots(
+    { ...DEFAULT_SETTINGS, headsUpOn: true, headsUpHours: 1 },
+    { id: CURRENT_LOCATION_ID, timeZone: 'UTC' },
+    window,
+  );
   expect(slots.map((slot) => slot.scheduledAt)).toEqual([window.now]);
 });
 
@@ -46,7 +51,7 @@ it('finds each day exactly once in consecutive windows across an offset change, 
       const dropDates = [];
       for (let startTime = Date.parse(date) - DAY_MS; startTime < Date.parse(date) + 2 * DAY_MS; startTime += stepMs) {
         const window = { startTime, now: startTime + stepMs - 1 };
-        for (const slot of listAlertSlots(schedule, timeZone, window).filter(({ kind }) => kind === 'morning')) {
+        for (const slot of listAlertSlots(schedule, { timeZone }, window).filter(({ kind }) => kind === 'morning')) {
           dropDates.push(slot.dropDate);
           expect(listWallClockRanges(window, timeZone).some(([start, end]) => start <= time && time <= end)).toBe(true);
         }

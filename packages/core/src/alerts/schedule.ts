@@ -1,3 +1,4 @@
+import { CURRENT_LOCATION_ID, type Location } from '../locations';
 import type { Settings } from '../settings';
 import {
   addDays,
@@ -65,22 +66,27 @@ export function listWallClockRanges({ startTime, now }: PlanningWindow, timeZone
 }
 
 /** Returns the slots of one location that are scheduled inside `window`. */
-export function listAlertSlots(schedule: AlertSchedule, locationTimeZone: string, window: PlanningWindow): AlertSlot[] {
+export function listAlertSlots(
+  schedule: AlertSchedule,
+  location: Pick<Location, 'id' | 'timeZone'>,
+  window: PlanningWindow,
+): AlertSlot[] {
   const slots: Omit<AlertSlot, 'dayHours'>[] = [];
   const today = toLocalDate(window.now, schedule.timeZone);
   for (const kind of ['evening', 'morning'] as const) {
     for (const date of [addDays(today, -1), today]) {
       const scheduledAt = toInstant({ date, time: schedule[`${kind}Time`] }, schedule.timeZone);
       if (scheduledAt < window.startTime || scheduledAt > window.now) continue;
-      const dropDate = addDays(toLocalDate(scheduledAt, locationTimeZone), kind === 'evening' ? 1 : 0);
+      const dropDate = addDays(toLocalDate(scheduledAt, location.timeZone), kind === 'evening' ? 1 : 0);
       slots.push({ kind, scheduledAt, dropDate, requiredStartHour: null });
     }
   }
-  for (const hour of schedule.headsUpOn ? listWindowHours(window) : []) {
+  const hasHeadsUp = schedule.headsUpOn && location.id === CURRENT_LOCATION_ID;
+  for (const hour of hasHeadsUp ? listWindowHours(window) : []) {
     const requiredStartHour = hour + schedule.headsUpHours;
     if (requiredStartHour * HOUR_MS <= window.now) continue;
-    const dropDate = toLocalDate(requiredStartHour * HOUR_MS, locationTimeZone);
+    const dropDate = toLocalDate(requiredStartHour * HOUR_MS, location.timeZone);
     slots.push({ kind: 'headsUp', scheduledAt: hour * HOUR_MS, dropDate, requiredStartHour });
   }
-  return slots.map((slot) => ({ ...slot, dayHours: getDayHours(slot.dropDate, locationTimeZone) }));
+  return slots.map((slot) => ({ ...slot, dayHours: getDayHours(slot.dropDate, location.timeZone) }));
 }
