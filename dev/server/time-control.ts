@@ -13,9 +13,12 @@ export const devInstantSchema = z
   .pipe(z.coerce.date())
   .transform((date) => date.getTime());
 
+/** Ignores an old lock: a killed process leaves its job locked for four hours. */
 async function hasDueJobs(database: Database): Promise<boolean> {
   const { rowCount } = await database.execute(
-    sql`select from graphile_worker.jobs where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`,
+    sql`select from graphile_worker.jobs
+      where locked_at > now() - interval '30 seconds' or (locked_at is null and run_at <= now() and attempts < max_attempts)
+      limit 1`,
   );
   return rowCount !== 0;
 }

@@ -7,6 +7,7 @@ import { ClockSection } from './ClockSection';
 import { WatchSection, WidgetSection } from './CompanionSections';
 import { OutboxSection } from './OutboxSection';
 import { PhoneSection } from './PhoneSection';
+import { PushSection } from './PushSection';
 import { StoreSection } from './StoreSection';
 import { SensorSection } from './SensorSection';
 
@@ -22,11 +23,7 @@ function Sections({ adapters }: { adapters: Adapters }): ReactNode {
       <PhoneSection />
       <ClockSection />
       <StoreSection />
-      <OutboxSection<{ title: string; body: string }>
-        title="Pushes"
-        path="/dev/pushes"
-        formatItem={({ title, body }) => `${title}: ${body}`}
-      />
+      <PushSection />
       <OutboxSection<{ to: string; text: string }>
         title="Emails"
         path="/dev/emails"
