@@ -79,6 +79,7 @@ CREATE TABLE "subscription_periods" (
 CREATE TABLE "device_tokens" (
 	"endpoint_id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "device_tokens_endpoint_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"account_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
 	"token" text NOT NULL,
 	"platform" text NOT NULL,
 	"registered_at" timestamp with time zone NOT NULL,
@@ -137,6 +138,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREI
 ALTER TABLE "alert_events" ADD CONSTRAINT "alert_events_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_owners" ADD CONSTRAINT "subscription_owners_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "entries_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "settings" ADD CONSTRAINT "settings_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -149,6 +151,7 @@ CREATE INDEX "alert_events_pending_index" ON "alert_events" USING btree ("next_a
 CREATE INDEX "subscription_owners_account_id_index" ON "subscription_owners" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "subscription_periods_store_expires_at_index" ON "subscription_periods" USING btree ("store","expires_at");--> statement-breakpoint
 CREATE INDEX "device_tokens_account_index" ON "device_tokens" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "device_tokens_session_index" ON "device_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "entries_version_index" ON "entries" USING btree ("account_id","version");--> statement-breakpoint
 CREATE INDEX "locations_time_zone_index" ON "locations" USING btree ("time_zone");--> statement-breakpoint
 CREATE INDEX "settings_evening_index" ON "settings" USING btree ("time_zone","evening_time");--> statement-breakpoint
