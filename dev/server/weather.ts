@@ -3,7 +3,7 @@ import { HOURS_PER_DAY, toEpochHour } from '@pressure-log/core/time';
 import { z } from 'zod';
 import type { AdapterContext } from '../../apps/server/src/feature';
 import { HttpError } from '../../apps/server/src/http/errors';
-import type { WeatherDependencies } from '../../apps/server/src/weather';
+import { createWeatherAdapters, type WeatherDependencies } from '../../apps/server/src/weather';
 import { FakeWeatherSource } from './fake-weather-source';
 import type { StandIn } from './stand-in';
 
@@ -39,10 +39,17 @@ function buildSeries({ time: hours, surface_pressure }: z.infer<typeof replaceme
   return { startHour, tenths };
 }
 
-export function createWeatherStandIn({ clock }: AdapterContext): StandIn<WeatherDependencies> {
-  const weatherSource = new FakeWeatherSource(clock);
+/** Returns the real source and its ingestion if GFS_BASE_URL is set, otherwise the fake. */
+export function createWeatherStandIn(context: AdapterContext): StandIn<WeatherDependencies> {
+  const { GFS_BASE_URL, ECMWF_BASE_URL } = context.environment;
+  if (GFS_BASE_URL) {
+    // Development contacts only the servers that were named, so the fallback does not default to its public bucket.
+    const environment = { ...context.environment, ECMWF_BASE_URL: ECMWF_BASE_URL || GFS_BASE_URL };
+    return { dependencies: createWeatherAdapters({ ...context, environment }), registerRoutes() {} };
+  }
+  const weatherSource = new FakeWeatherSource(context.clock);
   return {
-    dependencies: { weatherSource },
+    dependencies: { weatherSource, async ingestWeather() {} },
     registerRoutes(app) {
       app.put('/dev/pressure', { bodyLimit: MAX_BODY_BYTES, schema: { body: replacementSchema } }, ({ body }) => {
         const cell = snapToGrid(body);

@@ -51,6 +51,8 @@ export interface FeatureContext extends BaseDependencies {
 export interface RecurringTask {
   name: string;
   cronPattern: string;
+  /** Whether a starting process also runs the task at once. */
+  runsAtStartup?: boolean;
   /** `signal` aborts when the server shuts down. */
   run: (signal: AbortSignal) => Promise<void>;
 }

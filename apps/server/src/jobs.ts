@@ -34,6 +34,9 @@ export async function startJobRunner(
       if (level === 'error') logger.error({ err: metadata?.error, task: scope.taskIdentifier }, 'Job queue error');
     }),
   });
+  for (const { name, runsAtStartup } of recurringTasks) {
+    if (runsAtStartup) await runner.addJob(name, {}, { maxAttempts: 1 });
+  }
   return {
     async stop() {
       shutdown.abort();

@@ -1,50 +1,41 @@
-import { snapToGrid } from '@pressure-log/core/pressure';
-import { DAY_MS, HOUR_MS, toEpochDay } from '@pressure-log/core/time';
-import { z } from 'zod';
+import { Gauge } from 'prom-client';
+import { parseEnvironment } from '../config';
 import type { AdapterContext, FeatureContext, ServerFeature } from '../feature';
-import { HttpError } from '../http/errors';
+import { createArchiveSource } from './archive/archive-source';
+import { weatherConfigSchema } from './config';
+import { runIngestionThread } from './ingestion/ingestion-thread';
+import { registerWeatherRoutes } from './routes';
 import type { WeatherSource } from './weather-source';
 
 export type { CellWeather, WeatherSource, WeatherStatus } from './weather-source';
 
 export interface WeatherDependencies {
   weatherSource: WeatherSource;
+  /** Brings the data of `weatherSource` up to date. Returns at once while another pass is running. */
+  ingestWeather: (signal: AbortSignal) => Promise<void>;
 }
 
-export function createWeatherAdapters(_context: AdapterContext): WeatherDependencies {
-  return { weatherSource: { readCell: async () => null } };
+export function createWeatherAdapters(context: AdapterContext): WeatherDependencies {
+  const weatherConfig = parseEnvironment(weatherConfigSchema, context.environment);
+  return {
+    weatherSource: createArchiveSource(context.database),
+    ingestWeather: (signal) => runIngestionThread(context, weatherConfig, signal),
+  };
 }
 
-export function createWeatherFeature({ clock, weatherSource }: FeatureContext & WeatherDependencies): ServerFeature {
-  const number = z.coerce.number();
-  const querystring = z.object({
-    lat: number,
-    lon: number,
-    pastDays: number.default(0),
-    forecastDays: number.default(2),
-    startDate: z.iso.date().optional(),
-    endDate: z.iso.date().optional(),
+export function createWeatherFeature(context: FeatureContext & WeatherDependencies): ServerFeature {
+  const { clock, metricsRegistry, weatherSource, ingestWeather } = context;
+  new Gauge({
+    name: 'weather_forecast_age_seconds',
+    help: 'Time since the reference time of the model run in service; infinite before the first run is loaded',
+    registers: [metricsRegistry],
+    async collect() {
+      const status = await weatherSource.readStatus();
+      this.set(status === null ? Infinity : (clock.getTime() - status.modelRunTime) / 1000);
+    },
   });
   return {
-    registerRoutes(app) {
-      app.get('/weather/pressure', { schema: { querystring } }, async ({ query }) => {
-        const today = Math.floor(clock.getTime() / DAY_MS);
-        const startHour = 24 * (query.startDate ? toEpochDay(query.startDate) : today - query.pastDays);
-        const endHour = 24 * ((query.endDate ? toEpochDay(query.endDate) : today + query.forecastDays) + 1);
-        const cell = snapToGrid(query);
-        const weather = await weatherSource.readCell(cell, { startHour, endHour });
-        if (weather === null) throw new HttpError(503, 'forecast_not_ready', 'No model run is loaded yet');
-        const { tenths } = weather.series;
-        return {
-          cell,
-          elevationMeters: weather.elevationMeters,
-          modelRunTime: new Date(weather.modelRunTime).toISOString(),
-          hourly: {
-            time: tenths.map((_, index) => new Date((startHour + index) * HOUR_MS).toISOString().slice(0, 16)),
-            surface_pressure: tenths.map((value) => (value === null ? null : value / 10)),
-          },
-        };
-      });
-    },
+    registerRoutes: (app) => registerWeatherRoutes(app, context),
+    recurringTasks: [{ name: 'ingest_weather', cronPattern: '*/15 * * * *', runsAtStartup: true, run: ingestWeather }],
   };
 }

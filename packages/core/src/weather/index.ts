@@ -1,2 +1,3 @@
+export * from './pressure-query';
 export * from './pressure-response';
 export * from './staleness';

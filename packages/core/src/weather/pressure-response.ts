@@ -2,9 +2,6 @@ import { z } from 'zod';
 import { gridCellSchema, toPressureTenths, type PressureSeries } from '../pressure';
 import { toEpochHour } from '../time';
 
-/** The most days that one `GET /weather/pressure` request can span with `startDate` and `endDate` (UTC dates). */
-export const MAX_PRESSURE_RANGE_DAYS = 400;
-
 export const hourlyPressureSchema = z.object({
   time: z.array(z.string()).describe('Consecutive UTC hours, as 2024-05-01T00:00'),
   surface_pressure: z.array(z.number().nullable()).describe('hPa; null for a missing hour'),
