@@ -134,6 +134,32 @@ CREATE TABLE "tombstones" (
 	CONSTRAINT "tombstones_id_account_id_pk" PRIMARY KEY("id","account_id")
 );
 --> statement-breakpoint
+CREATE TABLE "weather_forecast" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"model" text NOT NULL,
+	"run_hour" integer NOT NULL,
+	"terrain_id" text NOT NULL,
+	"elevation_meters" "bytea",
+	"data_version" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "weather_hours" (
+	"epoch_hour" integer PRIMARY KEY NOT NULL,
+	"terrain_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "weather_runs" (
+	"run_hour" integer PRIMARY KEY NOT NULL,
+	"terrain_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "weather_tiles" (
+	"epoch_day" integer NOT NULL,
+	"tile_index" smallint NOT NULL,
+	"data" "bytea" NOT NULL,
+	CONSTRAINT "weather_tiles_epoch_day_tile_index_pk" PRIMARY KEY("epoch_day","tile_index")
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "alert_events" ADD CONSTRAINT "alert_events_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_owners" ADD CONSTRAINT "subscription_owners_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
