@@ -1,6 +1,19 @@
 import { filterEntriesByDate, getEntryEpochDay, type EntryTime } from '../entries';
 import { fromEpochDay, toEpochDay, type DateRange, type LocalDate } from '../time';
 
+const EARLIEST_DATE = fromEpochDay(0);
+
+export interface PeriodError {
+  field: keyof DateRange;
+  reason: 'tooEarly' | 'inFuture' | 'reversed';
+}
+
+export function findPeriodError({ startDate, endDate }: DateRange, latestDate: LocalDate): PeriodError | null {
+  if (startDate < EARLIEST_DATE) return { field: 'startDate', reason: 'tooEarly' };
+  if (endDate > latestDate) return { field: 'endDate', reason: 'inFuture' };
+  return startDate > endDate ? { field: 'startDate', reason: 'reversed' } : null;
+}
+
 /** Returns the entries of the period, oldest first. */
 export function selectExportEntries<T extends EntryTime>(entries: readonly T[], period: DateRange): T[] {
   return filterEntriesByDate(entries, period).sort((first, second) => first.loggedFor - second.loggedFor);

@@ -1,3 +1,1 @@
-export function ExportScreen(): null {
-  return null;
-}
+export { ExportScreen } from './ExportScreen';
