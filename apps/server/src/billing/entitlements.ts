@@ -117,11 +117,6 @@ export function applySubscriptionUpdate(
   });
 }
 
-export const mergeEntitlements: AccountMergeHandler = async (transaction, { mergedAccountId, survivingAccountId }) => {
+export const moveSubscriptions: AccountMergeHandler = async (transaction, { mergedAccountId, survivingAccountId }) => {
   await transaction.update(owners).set({ accountId: survivingAccountId }).where(eq(owners.accountId, mergedAccountId));
-  const [latest] = await transaction
-    .select({ proExpiresAt: max(accounts.proExpiresAt) })
-    .from(accounts)
-    .where(inArray(accounts.id, [mergedAccountId, survivingAccountId]));
-  await transaction.update(accounts).set(latest!).where(eq(accounts.id, survivingAccountId));
 };

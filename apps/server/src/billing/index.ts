@@ -1,6 +1,6 @@
 import type { FeatureContext, ServerFeature } from '../feature';
 import type { BillingDependencies } from './adapters';
-import { mergeEntitlements } from './entitlements';
+import { moveSubscriptions } from './entitlements';
 import { registerBillingRoutes } from './routes';
 import { deleteObsoletePeriods, refreshExpiringPlaySubscriptions } from './tasks';
 
@@ -10,7 +10,7 @@ export { isAccountPro } from './entitlements';
 export function createBillingFeature(context: FeatureContext & BillingDependencies): ServerFeature {
   const playVerifier = context.storeVerifiers['google-play'];
   return {
-    mergeAccounts: mergeEntitlements,
+    mergeAccounts: moveSubscriptions,
     registerRoutes: (app) => registerBillingRoutes(app, context, context.storeVerifiers),
     recurringTasks: [
       {
