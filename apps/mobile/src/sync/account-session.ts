@@ -29,8 +29,8 @@ export interface AccountSession {
   syncNow(): Promise<void>;
   /** Like `syncNow`, but also sends the records that the server has refused. */
   retrySync(): Promise<void>;
-  /** Calls `listener` after each change that the server should receive. Returns the function that unsubscribes. */
-  subscribeToLocalChanges(listener: () => void): () => void;
+  /** Calls `listener` after each change or failure that needs a sync. Returns the function that unsubscribes. */
+  subscribeToSyncTriggers(listener: () => void): () => void;
   requestEmailCode(request: EmailCodeRequest): Promise<void>;
   /** The records of the linked account arrive with the next sync. */
   linkEmail(request: EmailLinkRequest): Promise<EmailLinkResult>;
@@ -46,6 +46,14 @@ interface SessionDependencies {
   records: RecordStore;
   preferences: ValueStore;
   eraseLocalData: () => Promise<void>;
+}
+
+function isSyncTrigger(current: SessionState, previous: SessionState): boolean {
+  return (
+    (current.isConsentPending && current.consentChangedAt !== previous.consentChangedAt) ||
+    (current.syncStatus === 'failed' && previous.syncStatus !== 'failed') ||
+    (current.syncStatus !== 'syncing' && (current.email !== previous.email || current.accountId !== previous.accountId))
+  );
 }
 
 export async function openAccountSession(dependencies: SessionDependencies): Promise<AccountSession> {
@@ -106,17 +114,17 @@ export async function openAccountSession(dependencies: SessionDependencies): Pro
       return syncNow();
     },
 
-    subscribeToLocalChanges(listener) {
+    subscribeToSyncTriggers(listener) {
       const unsubscribeFromRecords = records.subscribe((items) => {
         const { consentGiven } = state.getState();
         if (items?.some((item) => item.pendingSync && (consentGiven || !requiresConsent(item)))) listener();
       });
-      const unsubscribeFromConsent = state.subscribe((current, previous) => {
-        if (current.isConsentPending && current.consentChangedAt !== previous.consentChangedAt) listener();
+      const unsubscribeFromState = state.subscribe((current, previous) => {
+        if (isSyncTrigger(current, previous)) listener();
       });
       return () => {
         unsubscribeFromRecords();
-        unsubscribeFromConsent();
+        unsubscribeFromState();
       };
     },
 
@@ -127,8 +135,8 @@ export async function openAccountSession(dependencies: SessionDependencies): Pro
 
     linkEmail: (body) =>
       runExclusively(async () => {
-        // A consent choice that is still queued was made for this account, not for the one that it may merge into.
-        if (state.getState().isConsentPending) await runSync();
+        // A consent choice that the server lacks was made for this account, not for the one that it may merge into.
+        await runSync();
         const result = await tokens.runAuthenticated((accessToken) =>
           http.requestJson({ method: 'PUT', path: '/account/email', body, accessToken }, emailLinkResultSchema),
         );
@@ -158,4 +166,12 @@ export async function openAccountSession(dependencies: SessionDependencies): Pro
         await tokens.discardTokens(erasePhone);
       }),
   };
+}
+
+/** Resolves to whether the sync completed. */
+export function attemptSync(session: AccountSession): Promise<boolean> {
+  return session.syncNow().then(
+    () => true,
+    () => false,
+  );
 }

@@ -16,6 +16,7 @@ const storedSessionSchema = consentSchema.extend({
   /** True until the server has received the consent choice. */
   isConsentPending: z.boolean(),
   cursor: syncRequestSchema.shape.cursor,
+  /** The end of the last complete sync since this phone's latest consent choice. */
   lastSyncedAt: instantSchema.nullable(),
 });
 export type StoredSession = z.infer<typeof storedSessionSchema>;
@@ -46,6 +47,7 @@ export function chooseConsent(session: StoredSession, consentGiven: boolean, now
     consentGiven,
     consentChangedAt: Math.max(now, session.consentChangedAt + 1),
     isConsentPending: true,
+    lastSyncedAt: null,
   };
 }
 
@@ -62,4 +64,9 @@ export function applyAccountState(session: StoredSession, account: AccountState,
     isConsentPending,
     ...(!isConsentPending && { consentGiven, consentChangedAt }),
   };
+}
+
+/** Returns the address to sign in with again, if this phone has lost its linked account. */
+export function findUnlinkedEmail({ email, lastLinkedEmail }: StoredSession): string | null {
+  return email === null ? lastLinkedEmail : null;
 }

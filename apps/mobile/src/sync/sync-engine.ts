@@ -8,7 +8,7 @@ import {
 } from '@pressure-log/core/sync';
 import type { Clock } from '@pressure-log/core/time';
 import chunk from 'lodash/chunk';
-import type { HttpClient } from '../api/http-client';
+import { hasErrorCode, type HttpClient } from '../api/http-client';
 import type { RecordStore, StoredRecord } from '../storage/record-store';
 import type { ValueStore } from '../storage/value-store';
 import { prepareMergedItems, requiresConsent, selectUploadPage } from './record-changes';
@@ -65,14 +65,24 @@ export class SyncEngine {
 
   private async sendConsent(): Promise<void> {
     const { http, tokens } = this.dependencies;
-    const { consentGiven, consentChangedAt } = this.getSession();
-    const body = { consentGiven, consentChangedAt };
-    const account = await tokens.runAuthenticated((accessToken) =>
-      http.requestJson({ method: 'PUT', path: '/account/consent', body, accessToken }, accountStateSchema),
-    );
-    await this.updateSession((session, now) =>
-      applyAccountState({ ...session, isConsentPending: session.consentChangedAt !== consentChangedAt }, account, now),
-    );
+    const { consentGiven, consentChangedAt, cursor } = this.getSession();
+    const body = { consentGiven, consentChangedAt, cursor };
+    try {
+      const account = await tokens.runAuthenticated((accessToken) => {
+        this.throwIfCancelled();
+        return http.requestJson({ method: 'PUT', path: '/account/consent', body, accessToken }, accountStateSchema);
+      });
+      await this.updateSession((session, now) =>
+        applyAccountState(
+          { ...session, isConsentPending: session.consentChangedAt !== consentChangedAt },
+          account,
+          now,
+        ),
+      );
+    } catch (error) {
+      // Another phone has just pushed. The withdrawal stays pending and is sent again after the next pull.
+      if (!hasErrorCode(error, 'cursor_outdated')) throw error;
+    }
   }
 
   private async exchangePage({ isUploading }: { isUploading: boolean }): Promise<SyncResponse> {

@@ -9,7 +9,7 @@ const INITIAL_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 interface SchedulerDependencies {
-  session: Pick<AccountSession, 'syncNow' | 'subscribeToLocalChanges'>;
+  session: Pick<AccountSession, 'syncNow' | 'subscribeToSyncTriggers'>;
   network: Pick<Network, 'subscribe'>;
   subscribeToForeground: (listener: () => void) => () => void;
 }
@@ -53,7 +53,7 @@ export function startSyncScheduler({ session, network, subscribeToForeground }: 
       if (isOnline && !wasOnline) syncImmediately();
       wasOnline = isOnline;
     }),
-    session.subscribeToLocalChanges(() => {
+    session.subscribeToSyncTriggers(() => {
       if (timeout === undefined) scheduleSync(LOCAL_CHANGE_DELAY_MS);
     }),
   ];

@@ -1,9 +1,8 @@
-import type { AccountState, Consent } from '@pressure-log/core/accounts';
+import type { AccountState } from '@pressure-log/core/accounts';
 import { isProActive } from '@pressure-log/core/tiers';
 import { eq, sql } from 'drizzle-orm';
-import type { Database, Transaction } from '../database/connection';
+import type { Transaction } from '../database/connection';
 import { accounts, sessions, type AccountRow } from '../database/schema/accounts';
-import { entries } from '../database/schema/records';
 import { createUnauthorizedError } from './authenticator';
 
 export function toAccountState(account: AccountRow, now: number): AccountState {
@@ -28,25 +27,4 @@ export async function invalidateCursors(transaction: Transaction, accountId: str
     .update(sessions)
     .set({ cursorEpoch: sql`gen_random_uuid()`, cursorVersion: 0 })
     .where(eq(sessions.accountId, accountId));
-}
-
-/** A withdrawal always applies. A grant applies only if it is the latest choice, so a late retry cannot undo one. */
-export function changeConsent(database: Database, accountId: string, consent: Consent): Promise<AccountRow> {
-  return database.transaction(async (transaction) => {
-    const account = await lockAccount(transaction, accountId);
-    const isWithdrawal = account.consentGiven && !consent.consentGiven;
-    if (!isWithdrawal && consent.consentChangedAt <= account.consentChangedAt) return account;
-
-    if (isWithdrawal) {
-      await transaction.delete(entries).where(eq(entries.accountId, accountId));
-      await invalidateCursors(transaction, accountId);
-    }
-    const changes = {
-      consentGiven: consent.consentGiven,
-      consentChangedAt: Math.max(consent.consentChangedAt, account.consentChangedAt + 1),
-      ...(isWithdrawal && { recordCounts: { ...account.recordCounts, entry: 0 } }),
-    };
-    await transaction.update(accounts).set(changes).where(eq(accounts.id, accountId));
-    return { ...account, ...changes };
-  });
 }

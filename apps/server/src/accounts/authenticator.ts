@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import { sessions } from '../database/schema/accounts';
 import type { BaseDependencies, FeatureContext } from '../feature';
 import { HttpError } from '../http/errors';
@@ -10,6 +11,8 @@ declare module 'fastify' {
     sessionId: string;
   }
 }
+
+export type Caller = Pick<FastifyRequest, 'accountId' | 'sessionId'>;
 
 export function createUnauthorizedError(): HttpError {
   return new HttpError(401, 'unauthorized', 'The bearer token is missing or invalid', { 'www-authenticate': 'Bearer' });

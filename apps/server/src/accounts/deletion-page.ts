@@ -12,7 +12,7 @@ import { DELETION_PAGE_TEXTS } from './deletion-page-texts';
 import { renderDeletionPage, type DeletionPageState } from './deletion-page-view';
 import type { EmailCodeService } from './email-codes';
 
-const PAGE_HEADERS = { 'content-type': 'text/html; charset=utf-8', 'cache-control': 'no-store' };
+const HTML_CONTENT_TYPE = 'text/html; charset=utf-8';
 
 const querySchema = z.object({ language: z.enum(LANGUAGES).optional() });
 const formSchema = z.object({ email: z.string(), code: z.string().optional() });
@@ -60,7 +60,7 @@ export async function registerDeletionPage(
       url: '/delete-account',
       schema: { summary: 'Show the account deletion page', querystring: querySchema },
       handler: (request, reply) =>
-        reply.headers(PAGE_HEADERS).send(renderDeletionPage({ step: 'email', email: '' }, selectLanguage(request))),
+        reply.type(HTML_CONTENT_TYPE).send(renderDeletionPage({ step: 'email', email: '' }, selectLanguage(request))),
     });
     pageApp.route({
       method: 'POST',
@@ -82,7 +82,7 @@ export async function registerDeletionPage(
             return { step: code === undefined ? 'email' : 'code', email, errorCode: error.code };
           },
         );
-        return reply.headers(PAGE_HEADERS).send(renderDeletionPage(state, language));
+        return reply.type(HTML_CONTENT_TYPE).send(renderDeletionPage(state, language));
       },
     });
   });

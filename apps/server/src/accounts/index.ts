@@ -8,7 +8,7 @@ import type { Mailer } from './mailer';
 import { createSmtpMailer } from './smtp-mailer';
 
 export { lockAccount, toAccountState } from './account-state';
-export { createAuthenticator, createUnauthorizedError } from './authenticator';
+export { createAuthenticator, createUnauthorizedError, type Caller } from './authenticator';
 export type { Email } from './mailer';
 
 export interface AccountsDependencies {

@@ -52,6 +52,8 @@ export async function createHttpApp({
   app.decorateRequest('accountId', '');
   app.decorateRequest('sessionId', '');
   await app.register(helmet);
+  // Keeps tokens and entries out of the phone's HTTP cache. A cacheable route replaces the header.
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   await registerRateLimits(app, config);
   app.setNotFoundHandler(() => {
     throw new HttpError(404, 'route_not_found', 'No route has this method and path');

@@ -8,7 +8,7 @@ import {
 } from '@pressure-log/core/sync';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import { createUnauthorizedError, lockAccount, toAccountState } from '../accounts';
+import { createUnauthorizedError, lockAccount, toAccountState, type Caller } from '../accounts';
 import { sessions } from '../database/schema/accounts';
 import type { BaseDependencies } from '../feature';
 import { listChangedRecords } from './record-tables';
@@ -29,7 +29,7 @@ function describeFirstIssue({ issues: [issue] }: z.ZodError): string {
 /** Stores the pushed records and reads the next page of changes, in one transaction. */
 export function exchangeRecords(
   { database, clock }: BaseDependencies,
-  caller: { accountId: string; sessionId: string },
+  caller: Caller,
   request: SyncRequest,
 ): Promise<SyncResponse> {
   const parseResults = request.records.map((record) => syncRecordSchema.safeParse(record));

@@ -1,6 +1,6 @@
-/** The wire format of `POST /sync`, which docs/sync.md specifies. */
+/** The wire format of sync, which docs/sync.md specifies. */
 import { z } from 'zod';
-import { accountStateSchema } from '../accounts';
+import { accountStateSchema, consentSchema } from '../accounts';
 import { idSchema } from '../schema';
 import { syncRecordSchema } from './record';
 
@@ -21,6 +21,11 @@ export const syncRequestSchema = z.strictObject({
     .describe('Records in the format of the response. Each is validated separately.'),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
+
+export const consentRequestSchema = consentSchema.extend({
+  cursor: syncCursorSchema.nullable().default(null).describe('A withdrawal needs a cursor that is up to date.'),
+});
+export type ConsentRequest = z.infer<typeof consentRequestSchema>;
 
 const syncRejectionSchema = z.object({
   /** The index of the record in the request. */

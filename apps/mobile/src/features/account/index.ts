@@ -1,13 +1,4 @@
-export function AccountScreen(): null {
-  return null;
-}
-
-export function AccountSettingsRow(): null {
-  return null;
-}
-
-export function KeepLogsSafeCard(): null {
-  return null;
-}
-
+export { AccountScreen } from './AccountScreen';
+export { AccountSettingsRow } from './AccountSettingsRow';
+export { KeepLogsSafeCard } from './KeepLogsSafeCard';
 export { useAutomaticSync } from './use-automatic-sync';

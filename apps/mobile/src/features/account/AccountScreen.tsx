@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useServices } from '../../services/context';
+import { ListSection, Screen, SwitchRow, useConfirmation, useReportWriteFailure } from '../../ui';
+import { DeletionSection } from './DeletionSection';
+import { EmailSection } from './EmailSection';
+import { RejectedEntriesSection } from './RejectedEntriesSection';
+import { SyncStatusCard } from './SyncStatusCard';
+
+export function AccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const requestConfirmation = useConfirmation();
+  const reportWriteFailure = useReportWriteFailure();
+  const { session } = useServices();
+  const consentGiven = useStore(session.state, (state) => state.consentGiven);
+
+  async function withdrawConsent(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('account.consent.withdrawTitle'),
+      message: t('account.consent.withdrawMessage'),
+      confirmLabel: t('account.consent.withdraw'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await session.setConsent(false);
+  }
+
+  return (
+    <Screen>
+      {consentGiven && <RejectedEntriesSection />}
+      <SyncStatusCard />
+      <ListSection footer={t('account.consent.footer')}>
+        <SwitchRow
+          testID="account-consent"
+          title={t('account.consent.title')}
+          isOn={consentGiven}
+          onChange={(isOn) => reportWriteFailure(isOn ? session.setConsent(true) : withdrawConsent())}
+        />
+      </ListSection>
+      <EmailSection />
+      <DeletionSection />
+    </Screen>
+  );
+}
