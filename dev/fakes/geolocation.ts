@@ -6,6 +6,8 @@ function getPosition(): Promise<Coordinates> {
     navigator.geolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
       reject,
+      // Chromium reports an emulated position once, so a request for a newer one that follows directly never resolves.
+      { maximumAge: 5000 },
     );
   });
 }
