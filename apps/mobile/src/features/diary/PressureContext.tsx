@@ -1,4 +1,5 @@
 import type { Entry } from '@pressure-log/core/entries';
+import { findExtremes, getChartRange } from '@pressure-log/core/outlook';
 import { getDropTenths, getRiseTenths, sliceSeries, type PressureSeries } from '@pressure-log/core/pressure';
 import { toEpochHour } from '@pressure-log/core/time';
 import type { ReactNode } from 'react';
@@ -13,17 +14,17 @@ const RADIUS_HOURS = 12;
 const WIDTH = 72;
 const HEIGHT = 32;
 const MARKER_RADIUS = 3.5;
-/** A calm day must look calm. */
-const MIN_RANGE_TENTHS = 100;
 
 /** Draws the hours around `hour`, with a marker on it. Missing hours are gaps. */
 function Sparkline({ series, hour }: { series: PressureSeries; hour: number }): ReactNode {
   const { colors } = useTheme();
-  const { tenths } = sliceSeries(series, { startHour: hour - RADIUS_HOURS, endHour: hour + RADIUS_HOURS + 1 });
-  const values = tenths.filter((value) => value !== null);
-  const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
-  const scale = (HEIGHT - 2 * MARKER_RADIUS) / Math.max(maximum - minimum, MIN_RANGE_TENTHS);
-  const toY = (value: number): number => HEIGHT / 2 - (value - (minimum + maximum) / 2) * scale;
+  const visibleSeries = sliceSeries(series, { startHour: hour - RADIUS_HOURS, endHour: hour + RADIUS_HOURS + 1 });
+  const extremes = findExtremes(visibleSeries);
+  if (extremes === null) return null;
+  const { minTenths, maxTenths } = getChartRange(extremes);
+  const scale = (HEIGHT - 2 * MARKER_RADIUS) / (maxTenths - minTenths);
+  const toY = (value: number): number => MARKER_RADIUS + (maxTenths - value) * scale;
+  const { tenths } = visibleSeries;
   const commands = tenths.map((value, index) => {
     if (value === null) return '';
     const command = typeof tenths[index - 1] === 'number' ? 'L' : 'M';
