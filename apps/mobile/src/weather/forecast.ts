@@ -1,9 +1,11 @@
 import { readEntryPressure, type EntryFields } from '@pressure-log/core/entries';
 import type { GridCell, PressureSeries } from '@pressure-log/core/pressure';
 import { TIER_LIMITS } from '@pressure-log/core/tiers';
-import { HOUR_MS, MINUTE_MS } from '@pressure-log/core/time';
+import { HOUR_MS, MINUTE_MS, toEpochHour } from '@pressure-log/core/time';
 import { isSeriesStale, parseHourlyPressure, pressureResponseSchema } from '@pressure-log/core/weather';
 import { onlineManager, skipToken, useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { ApiError } from '../api/http-client';
 import { useServices } from '../services/context';
 import type { Services } from '../services/services';
 import { getForecastQueryKey } from './query-keys';
@@ -33,18 +35,38 @@ async function fetchForecast({ http, adapters, pressureHistory }: Services, cell
   };
 }
 
+/** The server answers 503 until it has loaded its first model run. A 503 without a code comes from a proxy. */
+export function isForecastPreparing(error: Error | null): error is ApiError {
+  return error instanceof ApiError && error.status === 503 && error.code !== null;
+}
+
+export function getRefetchIntervalMs(error: Error | null): number {
+  if (error === null) return HOUR_MS;
+  const retryAfterSeconds = isForecastPreparing(error) ? error.retryAfterSeconds : null;
+  return Math.min(RETRY_INTERVAL_MS, (retryAfterSeconds ?? Infinity) * 1000);
+}
+
 export function createForecastQuery(services: Services, cell: GridCell | null): UseQueryOptions<Forecast> {
   return {
     queryKey: getForecastQueryKey(cell),
     queryFn: cell === null ? skipToken : () => fetchForecast(services, cell),
     staleTime: RETRY_INTERVAL_MS,
-    refetchInterval: (query) => (query.state.status === 'error' ? RETRY_INTERVAL_MS : HOUR_MS),
+    refetchInterval: (query) => getRefetchIntervalMs(query.state.error),
   };
 }
 
 /** `data` survives errors and restarts. */
 export function useForecast(cell: GridCell | null): UseQueryResult<Forecast> {
   return useQuery(createForecastQuery(useServices(), cell));
+}
+
+export function useIsForecastStale({ fetchedAt }: Forecast): boolean {
+  return useStore(useServices().deviceState, ({ now }) => isSeriesStale(fetchedAt, now));
+}
+
+/** Returns the epoch hour whose value is the current pressure. */
+export function useCurrentHour(): number {
+  return useStore(useServices().deviceState, ({ now }) => toEpochHour(now));
 }
 
 /** Returns the `pressure` field for a new entry without waiting. Null is filled in later. */

@@ -1,3 +1,1 @@
-export function GraphScreen(): null {
-  return null;
-}
+export { GraphScreen } from './GraphScreen';

@@ -1,11 +1,5 @@
-export { followDevice } from './device-location';
-
-export function LocationsScreen(): null {
-  return null;
-}
-
-export function LocationSearchScreen(): null {
-  return null;
-}
-
-export function useDeviceLocationTracking(): void {}
+export { updateDeviceLocation } from './location-actions';
+export { LocationSearchScreen } from './LocationSearchScreen';
+export { LocationsScreen } from './LocationsScreen';
+export { LocationSwitcher, useSelectedLocation } from './LocationSwitcher';
+export { useDeviceLocationTracking } from './use-device-location-tracking';

@@ -1,1 +1,2 @@
 export { OnboardingScreen } from './OnboardingScreen';
+export { useRouteAfterOnboarding } from './route-after-onboarding';

@@ -1,49 +1,93 @@
-import { createEntryFields, type Face } from '@pressure-log/core/entries';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useRootNavigation } from '../../navigation/routes';
+import type { Location } from '@pressure-log/core/locations';
+import { resolveAlertRule } from '@pressure-log/core/settings';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useMemo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../i18n/use-formatter';
+import type { TabParamList } from '../../navigation/routes';
 import { useServices } from '../../services/context';
-import { useCurrentLocation, useTimeZone } from '../../services/hooks';
-import { Button, Card, FacePicker, TabScreen, useReportWriteFailure, WrapRow } from '../../ui';
-import { findCachedEntryPressure, useForecast } from '../../weather/forecast';
+import { useSettings, useTier, useToday } from '../../services/hooks';
+import { Card, MIN_TOUCH_TARGET, spacing, TabScreen, Text } from '../../ui';
+import { useForecast } from '../../weather/forecast';
 import { NotificationsDeniedBanner } from '../alerts';
+import { recordBarometerReading } from '../barometer';
+import { LocationSwitcher, useSelectedLocation } from '../locations';
+import { useRouteAfterOnboarding } from '../onboarding';
+import { ForecastPlaceholder } from '../pressure-chart';
+import { ForecastCard } from './ForecastCard';
+import { LogCard } from './LogCard';
+import { OutlookSentence } from './OutlookSentence';
+import { QuickLog } from './quick-log';
+import { YesterdayCard } from './YesterdayCard';
 
-export function TodayScreen(): ReactNode {
-  const { t } = useTranslation();
-  const services = useServices();
-  const navigation = useRootNavigation();
-  const reportWriteFailure = useReportWriteFailure();
-  const timeZone = useTimeZone();
-  const cell = useCurrentLocation()?.cell ?? null;
-  const [entryId, setEntryId] = useState<string | null>(null);
-  useForecast(cell);
-
-  async function logFace(face: Face): Promise<void> {
-    const loggedFor = services.adapters.clock.getTime();
-    const pressure = findCachedEntryPressure(services, { cell, loggedFor });
-    const fields = createEntryFields({ face, loggedFor, timeZone, createdAt: loggedFor, cell, pressure });
-    setEntryId(await services.diary.createEntry(fields));
-  }
-
-  return (
-    <TabScreen title={t('today.title')}>
-      <NotificationsDeniedBanner />
-      <Card title={t('today.question')}>
-        <FacePicker
-          label={t('today.question')}
-          testIdPrefix="face"
-          onSelect={(face) => reportWriteFailure(logFace(face))}
-        />
-        {entryId !== null && (
-          <WrapRow testID="log-confirmation">
-            <Button
-              label={t('common.undo')}
-              onPress={() => reportWriteFailure(services.diary.deleteRecords([entryId]).then(() => setEntryId(null)))}
-            />
-            <Button label={t('today.addDetails')} onPress={() => navigation.navigate('EntryEditor', { entryId })} />
-          </WrapRow>
-        )}
+function ForecastSection({ location }: { location: Location | null }): ReactNode {
+  const query = useForecast(location?.cell ?? null);
+  const settings = useSettings();
+  const tier = useTier();
+  const rule = useMemo(() => resolveAlertRule(settings, tier), [settings, tier]);
+  if (location === null || query.data === undefined) {
+    return (
+      <Card style={styles.placeholder}>
+        <ForecastPlaceholder hasLocation={location !== null} query={query} />
       </Card>
+    );
+  }
+  return (
+    <>
+      <OutlookSentence forecast={query.data} rule={rule} timeZone={location.timeZone} />
+      <ForecastCard forecast={query.data} rule={rule} location={location} />
+    </>
+  );
+}
+
+export function TodayScreen({ navigation, route }: BottomTabScreenProps<TabParamList, 'Today'>): ReactNode {
+  const services = useServices();
+  const { formatDate } = useFormatter();
+  const today = useToday();
+  const location = useSelectedLocation(route.params?.locationId);
+  const quickLog = useMemo(
+    () => new QuickLog(services, (entryId) => void recordBarometerReading(services, entryId)),
+    [services],
+  );
+  useRouteAfterOnboarding();
+  return (
+    <TabScreen isScrollable={false}>
+      <ScrollView
+        testID="today-content"
+        tabIndex={0}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.header}>
+          {location && (
+            <LocationSwitcher
+              testID="location-switcher"
+              location={location}
+              onSelect={(locationId) => navigation.setParams({ locationId })}
+            />
+          )}
+          <Text testID="today-date" variant="footnote" color="secondaryText">
+            {formatDate(today, 'weekdayMonthDay')}
+          </Text>
+        </View>
+        <ForecastSection location={location} />
+        <NotificationsDeniedBanner />
+        <YesterdayCard quickLog={quickLog} />
+      </ScrollView>
+      <LogCard quickLog={quickLog} />
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.lg,
+    minHeight: MIN_TOUCH_TARGET,
+    marginBottom: -spacing.sm,
+  },
+  placeholder: { flexGrow: 1, padding: 0 },
+});

@@ -1,5 +1,48 @@
 export const today = {
   title: 'Today',
   question: 'How do you feel?',
+  yesterdayQuestion: 'How was yesterday?',
+  logged: 'Logged',
+  logFailed: 'Your log was not saved. Check that your phone has free space, then tap the face again.',
   addDetails: 'Add details',
+  hours: '{{hourCount}} hours',
+  days: '{{dayCount}} days',
+  showSpan: 'Show {{span}}',
+  outlook: {
+    drop: 'Pressure falls {{size}} {{day}}, {{start}}–{{end}}',
+    ongoingDrop: 'A drop of {{size}} is under way, {{start}}–{{end}}',
+    noDrop: 'No sharp drop expected in the next {{span}}',
+    noUnusualDrop: 'No unusual drop expected in the next {{span}}',
+    unknown: 'No forecast for the next few hours',
+    dailyDip: 'The fall of {{size}} {{day}}, {{start}}–{{end}}, is the usual daily dip.',
+    today: 'today',
+    tomorrow: 'tomorrow',
+    onDate: 'on {{date}}',
+  },
+  localTime: 'Local times. It is {{weekday}} {{time}} there.',
+  surfacePressure: 'Surface pressure now',
+  seaLevel: 'About {{pressure}} at sea level',
+  trend: { falling: 'Falling', steady: 'Steady', rising: 'Rising', change: '{{change}} in {{hourCount}} h' },
+  updated: 'Updated {{time}}',
+  offline: 'Offline',
+  outOfDate: 'May be out of date',
+  states: {
+    loading: 'Getting the forecast…',
+    noLocation: {
+      title: 'Where are you?',
+      message: 'Choose a place to see its forecast. You can log already: the pressure is added later.',
+    },
+    offline: {
+      title: 'You are offline',
+      message: 'The forecast appears when you reconnect. You can still log: the pressure is added later.',
+    },
+    preparing: {
+      title: 'The forecast is on its way',
+      message: 'It appears here as soon as it is ready. You can log already: the pressure is added later.',
+    },
+    failed: {
+      title: 'The forecast could not be loaded',
+      message: 'The app will try again by itself. You can still log: the pressure is added later.',
+    },
+  },
 };

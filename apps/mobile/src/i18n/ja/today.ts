@@ -4,5 +4,48 @@ import type { Translation } from '../translation';
 export const today: Translation<typeof en.today> = {
   title: '今日',
   question: '今の体調は？',
+  yesterdayQuestion: '昨日はどうでしたか？',
+  logged: '記録しました',
+  logFailed: '記録を保存できませんでした。端末の空き容量を確認して、もう一度タップしてください。',
   addDetails: '詳細を追加',
+  hours: '{{hourCount}}時間',
+  days: '{{dayCount}}日間',
+  showSpan: '{{span}}を表示',
+  outlook: {
+    drop: '{{day}}の{{start}}〜{{end}}に、気圧が{{size}}下がります',
+    ongoingDrop: '気圧が低下中です。{{start}}〜{{end}}で{{size}}下がります',
+    noDrop: 'この先{{span}}、急な気圧低下はない見込みです',
+    noUnusualDrop: 'この先{{span}}、いつもと違う気圧低下はない見込みです',
+    unknown: 'この先数時間の予報がありません',
+    dailyDip: '{{day}}の{{start}}〜{{end}}の低下（{{size}}）は、毎日のいつもの変動です。',
+    today: '今日',
+    tomorrow: '明日',
+    onDate: '{{date}}',
+  },
+  localTime: '時刻は現地時間です（現在 {{weekday}}曜 {{time}}）。',
+  surfacePressure: '現在の気圧（現地気圧）',
+  seaLevel: '海面気圧では約{{pressure}}',
+  trend: { falling: '下降中', steady: '安定', rising: '上昇中', change: '{{hourCount}}時間で{{change}}' },
+  updated: '{{time}} 更新',
+  offline: 'オフライン',
+  outOfDate: '古い予報です',
+  states: {
+    loading: '予報を取得しています…',
+    noLocation: {
+      title: '地点が未設定です',
+      message: '地点を選ぶと予報が表示されます。記録は今すぐでき、気圧はあとから追加されます。',
+    },
+    offline: {
+      title: 'オフラインです',
+      message: '接続が戻ると予報が表示されます。記録はこのままでき、気圧はあとから追加されます。',
+    },
+    preparing: {
+      title: '予報を準備しています',
+      message: '準備ができしだい表示されます。記録は今すぐでき、気圧はあとから追加されます。',
+    },
+    failed: {
+      title: '予報を取得できませんでした',
+      message: '自動でもう一度試します。記録はこのままでき、気圧はあとから追加されます。',
+    },
+  },
 };

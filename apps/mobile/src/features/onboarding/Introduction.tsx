@@ -1,0 +1,44 @@
+import Bell from 'lucide-react-native/icons/bell';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Pointer from 'lucide-react-native/icons/pointer';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, radius, spacing, Text, useTheme } from '../../ui';
+
+const FEATURES = [
+  { name: 'alerts', icon: Bell },
+  { name: 'logging', icon: Pointer },
+  { name: 'counts', icon: ChartColumn },
+] as const;
+
+export function Introduction(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.container}>
+      <View style={styles.heading}>
+        <Text role="heading" variant="largeTitle">
+          {t('common.appName')}
+        </Text>
+        <Text color="secondaryText">{t('onboarding.tagline')}</Text>
+      </View>
+      {FEATURES.map(({ name, icon }) => (
+        <View key={name} style={styles.feature}>
+          <View style={[styles.iconCircle, { backgroundColor: colors.accentFill }]}>
+            <Icon icon={icon} color="accent" />
+          </View>
+          <Text style={styles.featureText}>{t(`onboarding.features.${name}`)}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.sm },
+  heading: { gap: spacing.xs, paddingVertical: spacing.sm },
+  feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  iconCircle: { padding: spacing.sm + 2, borderRadius: radius.round },
+  featureText: { flex: 1 },
+});

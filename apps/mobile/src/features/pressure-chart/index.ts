@@ -1,0 +1,7 @@
+export { ChartLegend } from './ChartLegend';
+export { ForecastPlaceholder } from './ForecastPlaceholder';
+export { ForecastUpdateNote } from './ForecastUpdateNote';
+export { findVisibleDrops, sliceVisibleSeries } from './plot';
+export { PressureChart } from './PressureChart';
+export { isLoggedNear } from './markers';
+export { useChartEntries } from './use-chart-entries';

@@ -1,0 +1,39 @@
+import type { Entry } from '@pressure-log/core/entries';
+import { getPressureTenths, type GridCell, type PressureSeries } from '@pressure-log/core/pressure';
+import minBy from 'lodash/minBy';
+
+/** About 100 km: a commute stays within one weather system. */
+const MAX_NEARBY_DEGREES = 1;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Marker extends Point {
+  entry: Entry;
+}
+
+/** An entry from far away was logged under other weather, so it must not be drawn on the line of `cell`. */
+export function isLoggedNear(entry: Pick<Entry, 'cell'>, cell: GridCell): boolean {
+  if (entry.cell === null) return true;
+  const lonDifference = Math.abs(entry.cell.lon - cell.lon);
+  return (
+    Math.abs(entry.cell.lat - cell.lat) <= MAX_NEARBY_DEGREES &&
+    Math.min(lonDifference, 360 - lonDifference) <= MAX_NEARBY_DEGREES
+  );
+}
+
+/** Returns the value of the drawn line at a fractional epoch hour, or null inside a gap. */
+export function interpolateTenths(series: PressureSeries, hour: number): number | null {
+  const earlierTenths = getPressureTenths(series, Math.floor(hour));
+  if (earlierTenths === null) return null;
+  const laterTenths = getPressureTenths(series, Math.ceil(hour)) ?? earlierTenths;
+  return earlierTenths + (laterTenths - earlierTenths) * (hour - Math.floor(hour));
+}
+
+export function findNearestMarker(markers: readonly Marker[], point: Point, maxDistance: number): Marker | null {
+  const measureDistance = ({ x, y }: Point): number => Math.hypot(x - point.x, y - point.y);
+  const marker = minBy(markers, measureDistance);
+  return marker !== undefined && measureDistance(marker) <= maxDistance ? marker : null;
+}

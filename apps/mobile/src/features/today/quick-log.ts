@@ -1,0 +1,90 @@
+import { createEntryFields, findUnloggedYesterdayInstant, type Entry, type Face } from '@pressure-log/core/entries';
+import { findCurrentLocation } from '@pressure-log/core/locations';
+import { createStore } from 'zustand/vanilla';
+import type { Services } from '../../services/services';
+import { findCachedEntryPressure } from '../../weather/forecast';
+
+const DOUBLE_TAP_INTERVAL_MS = 700;
+
+type Control = Face | 'yesterday';
+
+interface QuickLogState {
+  /** The entry that the confirmation refers to, as it was saved. */
+  loggedEntry: Entry | null;
+  failedAction: 'log' | 'undo' | null;
+}
+
+/** Returns false once the user has deleted or edited the entry, because Undo would then discard more than a tap. */
+export function canUndoLog(loggedEntry: Entry, entries: readonly Entry[]): boolean {
+  const entry = entries.find(({ id }) => id === loggedEntry.id);
+  return (
+    entry?.face === loggedEntry.face &&
+    entry.loggedFor === loggedEntry.loggedFor &&
+    entry.impact === null &&
+    [entry.symptoms, entry.doses, entry.tags, entry.note].every((details) => details.length === 0)
+  );
+}
+
+/** One-tap logging. Its methods never reject: the outcome is in `state`, which only the confirmation renders. */
+export class QuickLog {
+  readonly state = createStore<QuickLogState>(() => ({ loggedEntry: null, failedAction: null }));
+  /** The instant at which the last tap on each control was saved. */
+  private readonly saveTimes = new Map<Control, number | 'pending'>();
+
+  /** @param onLogNow Called with the ID of each saved entry that is for the present moment. */
+  constructor(
+    private readonly services: Services,
+    private readonly onLogNow: (entryId: string) => void,
+  ) {}
+
+  async logNow(face: Face): Promise<void> {
+    const entry = await this.saveEntry(face, face, this.services.adapters.clock.getTime());
+    if (entry !== null) this.onLogNow(entry.id);
+  }
+
+  async logYesterday(face: Face): Promise<void> {
+    const { diary, deviceState } = this.services;
+    // The rendered time, not the clock: just after midnight the card still asks about the day that it shows.
+    const { now, timeZone } = deviceState.getState();
+    const loggedFor = findUnloggedYesterdayInstant(diary.state.getState().entries, now, timeZone);
+    if (loggedFor !== null) await this.saveEntry('yesterday', face, loggedFor);
+  }
+
+  async undoLog(entryId: string): Promise<void> {
+    try {
+      await this.services.diary.deleteRecords([entryId]);
+      this.saveTimes.clear();
+      this.state.setState({ loggedEntry: null, failedAction: null });
+    } catch {
+      this.state.setState({ failedAction: 'undo' });
+    }
+  }
+
+  private async saveEntry(control: Control, face: Face, loggedFor: number): Promise<Entry | null> {
+    const { adapters, diary, deviceState } = this.services;
+    const createdAt = adapters.clock.getTime();
+    if (this.isRepeatedTap(control, createdAt)) return null;
+    this.saveTimes.set(control, 'pending');
+
+    const cell = findCurrentLocation(diary.state.getState().locations)?.cell ?? null;
+    const pressure = findCachedEntryPressure(this.services, { cell, loggedFor });
+    const { timeZone } = deviceState.getState();
+    const fields = createEntryFields({ face, loggedFor, timeZone, createdAt, cell, pressure });
+    const id = await diary.createEntry(fields).catch(() => null);
+    if (id === null) {
+      this.saveTimes.delete(control);
+      this.state.setState({ loggedEntry: null, failedAction: 'log' });
+      return null;
+    }
+    const loggedEntry = { ...fields, id };
+    this.saveTimes.set(control, adapters.clock.getTime());
+    this.state.setState({ loggedEntry, failedAction: null });
+    adapters.haptics.playConfirmation();
+    return loggedEntry;
+  }
+
+  private isRepeatedTap(control: Control, now: number): boolean {
+    const saveTime = this.saveTimes.get(control) ?? 0;
+    return saveTime === 'pending' || Math.abs(now - saveTime) < DOUBLE_TAP_INTERVAL_MS;
+  }
+}
