@@ -12,6 +12,7 @@ import type { Point } from './markers';
 
 /** A vertical drag is left to the scroll view. */
 const DRAG_THRESHOLD = 8;
+const DRAG_OFFSETS: [number, number] = [-DRAG_THRESHOLD, DRAG_THRESHOLD];
 const LONG_PRESS_MS = 250;
 const MIN_VISIBLE_HOURS = 12;
 
@@ -30,7 +31,6 @@ interface ChartGesturesProps {
 export function ChartGestures(props: ChartGesturesProps): ReactNode {
   const { width, children, onTap, onScrub, onRangeUpdate, onRangeUpdateEnd } = props;
   const isRangeAdjustable = onRangeUpdate !== undefined;
-  const dragOptions = { activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD] as [number, number] };
 
   function panRange({ changeX }: { changeX: number }): void {
     onRangeUpdate?.(({ startHour, endHour }) => {
@@ -47,21 +47,31 @@ export function ChartGestures(props: ChartGesturesProps): ReactNode {
     });
   }
 
-  const rangeOptions = { runOnJS: true, enabled: isRangeAdjustable, onDeactivate: onRangeUpdateEnd };
-  const gesture = useCompetingGestures(
-    useSimultaneousGestures(
-      usePanGesture({ ...rangeOptions, ...dragOptions, averageTouches: true, onUpdate: panRange }),
-      usePinchGesture({ ...rangeOptions, onUpdate: zoomRange }),
-    ),
-    usePanGesture({
-      runOnJS: true,
-      maxPointers: 1,
-      ...(isRangeAdjustable ? { activateAfterLongPress: LONG_PRESS_MS } : dragOptions),
-      onActivate: onScrub,
-      onUpdate: onScrub,
-    }),
-    useTapGesture({ runOnJS: true, maxDistance: DRAG_THRESHOLD, onActivate: onTap }),
-  );
+  // The callbacks set React state, so they run on the JavaScript thread.
+  const pan = usePanGesture({
+    disableReanimated: true,
+    enabled: isRangeAdjustable,
+    activeOffsetX: DRAG_OFFSETS,
+    averageTouches: true,
+    onUpdate: panRange,
+    onDeactivate: onRangeUpdateEnd,
+  });
+  const pinch = usePinchGesture({
+    disableReanimated: true,
+    enabled: isRangeAdjustable,
+    onUpdate: zoomRange,
+    onDeactivate: onRangeUpdateEnd,
+  });
+  const scrub = usePanGesture({
+    disableReanimated: true,
+    maxPointers: 1,
+    activeOffsetX: DRAG_OFFSETS,
+    activateAfterLongPress: isRangeAdjustable ? LONG_PRESS_MS : 0,
+    onActivate: onScrub,
+    onUpdate: onScrub,
+  });
+  const tap = useTapGesture({ disableReanimated: true, maxDistance: DRAG_THRESHOLD, onActivate: onTap });
+  const gesture = useCompetingGestures(useSimultaneousGestures(pan, pinch), scrub, tap);
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       {children}
