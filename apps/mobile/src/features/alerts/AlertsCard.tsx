@@ -10,13 +10,14 @@ import { useAlertHistory, useAlertSummary } from './use-alert-report';
 const INITIAL_ROW_COUNT = 3;
 const ROWS_PER_PAGE = 20;
 
-function Statistic({ label, value }: { label: string; value: number }): ReactNode {
+function Statistic({ name, count }: { name: 'hits' | 'falseAlarms' | 'missedDrops'; count: number }): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View accessible style={[styles.statistic, { backgroundColor: colors.fill }]}>
-      <Text variant="title">{value}</Text>
+      <Text variant="title">{count}</Text>
       <Text variant="caption" color="secondaryText">
-        {label}
+        {t(`alerts.card.${name}`, { count })}
       </Text>
     </View>
   );
@@ -52,11 +53,9 @@ function AlertReport({ history }: { history: AlertHistory }): ReactNode {
         {t('alerts.card.verificationTitle')}
       </Text>
       <View style={styles.statistics}>
-        <Statistic label={t('alerts.card.hits')} value={summary.hitCount} />
-        <Statistic label={t('alerts.card.falseAlarms')} value={summary.falseAlarmCount} />
-        {summary.hasPressureHistory && (
-          <Statistic label={t('alerts.card.missedDrops')} value={summary.missedDropCount} />
-        )}
+        <Statistic name="hits" count={summary.hitCount} />
+        <Statistic name="falseAlarms" count={summary.falseAlarmCount} />
+        {summary.hasPressureHistory && <Statistic name="missedDrops" count={summary.missedDropCount} />}
       </View>
       <Text variant="footnote" color="secondaryText">
         {t('alerts.card.verificationNote')}

@@ -73,9 +73,9 @@ export const alerts: Translation<typeof en.alerts> = {
     comparisonNote: '通知を使い始めてからの最大90日間です。ほかの地点の通知は含みません。',
     comparisonPending: '記録を始めたあとに通知の対象日を過ぎると、その他の日との比較が表示されます。',
     verificationTitle: '予報の当たり具合',
-    hits: '的中',
-    falseAlarms: '空振り',
-    missedDrops: '見逃し',
+    hits_other: '的中',
+    falseAlarms_other: '空振り',
+    missedDrops_other: '見逃し',
     verificationNote:
       '更新後の低下がしきい値に達した通知が「的中」、現在のしきい値に達したのに通知がなかった低下が「見逃し」です。',
     outcome: { hit: '的中', falseAlarm: '空振り', open: '未確定' },
