@@ -5,7 +5,7 @@ export const alerts: Translation<typeof en.alerts> = {
   title: '通知',
   channels: { audible: '気圧の通知', silent: '夜間の直前通知（音なし）' },
   denied: {
-    message: '通知がオフのため、気圧低下をお知らせできません。',
+    message: '通知がオフになっています。',
     action: 'オンにする',
     hint: '端末の設定を開きます',
     openManually: '端末の設定を開き、このアプリの通知を許可してください。',
