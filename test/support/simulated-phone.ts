@@ -22,6 +22,7 @@ export async function createSimulatedPhone(server, { hasConsent = true, clockOff
   const storage = new MemoryStore();
   const phone = {
     storage,
+    http: new HttpClient('', { fetch }),
     refreshToken: null,
     requests: [],
     transport: deliverRequest,
@@ -80,7 +81,7 @@ export async function createSimulatedPhone(server, { hasConsent = true, clockOff
     phone.diary = new Diary(records, clock);
     phone.session = await openAccountSession({
       adapters: { clock, secureStore },
-      http: new HttpClient('', { fetch }),
+      http: phone.http,
       records,
       preferences,
       async eraseLocalData() {
