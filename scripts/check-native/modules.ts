@@ -2,13 +2,15 @@ import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import mobilePackage from '../../apps/mobile/package.json';
 import { MOBILE_DIRECTORY, runReactNativeCommand } from '../react-native-cli';
-import { concatenateFiles, filterFiles, listCaptures, type ProjectFiles } from './project-files';
+import { concatenateFiles, listCaptures, type ProjectFiles } from './project-files';
 
 const CODEGEN_DIRECTORY = join(MOBILE_DIRECTORY, 'build/codegen');
 const PROTOCOLS_PATH = 'build/generated/ios/ReactCodegen/PressureLogSpecs/PressureLogSpecs.h';
 const JAVA_DIRECTORY = 'android/app/build/generated/source/codegen/java/com/facebook/fbreact/specs';
 const NATIVE_LIBRARY_NAME = /(^|[@/])react-native-/;
 const ANDROID_ONLY_LIBRARIES = ['react-native-health-connect'];
+const ANDROID_ONLY_MODULES = ['HeadlessTaskStarter'];
+const IOS_ONLY_MODULES = ['HealthStore', 'WatchInbox'];
 
 interface AutolinkingConfiguration {
   dependencies: Record<string, { platforms: { ios: object | null; android: { packageInstance: string } | null } }>;
@@ -54,6 +56,22 @@ function findMissingMethods(className: string, source: string, signatures: strin
     .map((signature) => `${className} does not implement ${signature}`);
 }
 
+function checkIosModule(files: ProjectFiles, name: string): string[] {
+  const providers: Record<string, string> = mobilePackage.codegenConfig.ios.modulesProvider;
+  const provider = providers[name];
+  if (provider === undefined) return [`modulesProvider in package.json lacks ${name}`];
+  const implementation = new RegExp(`@implementation ${provider}\\b[^]*?@end`).exec(concatenateFiles(files, /\.mm$/));
+  return findMissingMethods(provider, implementation?.[0] ?? '', listObjectiveCSignatures(name));
+}
+
+function* checkAndroidModule(files: ProjectFiles, name: string): Generator<string> {
+  const source = concatenateFiles(files, new RegExp(`/${name}Module\\.kt$`));
+  yield* findMissingMethods(`${name}Module`, source, listKotlinSignatures(name));
+  if (!concatenateFiles(files, /Package\.kt$/).includes(`Native${name}Spec.NAME to ::${name}Module`)) {
+    yield `PressureLogPackage does not register ${name}Module`;
+  }
+}
+
 /** Runs codegen, and verifies that each of the app's modules is registered and has the generated signatures. */
 export function* checkCodegen(files: ProjectFiles): Generator<string> {
   rmSync(CODEGEN_DIRECTORY, { recursive: true, force: true });
@@ -61,19 +79,8 @@ export function* checkCodegen(files: ProjectFiles): Generator<string> {
   // The command logs some failures without changing its exit status.
   yield* output.split('\n').filter((line) => line.includes('Error:'));
 
-  const providers: Record<string, string> = mobilePackage.codegenConfig.ios.modulesProvider;
-  for (const [, specification] of filterFiles(files, /\/specs\//)) {
-    const name = /<Spec>\('(\w+)'\)/.exec(specification)![1]!;
-    const provider = providers[name] ?? `modulesProvider.${name}`;
-    const implementation = new RegExp(`@implementation ${provider}\\b[^]*?@end`).exec(concatenateFiles(files, /\.mm$/));
-    yield* findMissingMethods(provider, implementation?.[0] ?? '', listObjectiveCSignatures(name));
-
-    // An optional module exists only on iOS.
-    if (!specification.includes('getEnforcing')) continue;
-    const kotlinSource = concatenateFiles(files, new RegExp(`/${name}Module\\.kt$`));
-    yield* findMissingMethods(`${name}Module`, kotlinSource, listKotlinSignatures(name));
-    if (!concatenateFiles(files, /Package\.kt$/).includes(`Native${name}Spec.NAME to ::${name}Module`)) {
-      yield `PressureLogPackage does not register ${name}Module`;
-    }
+  for (const name of listCaptures(concatenateFiles(files, /\/specs\//), /<Spec>\('(\w+)'\)/g)) {
+    if (!ANDROID_ONLY_MODULES.includes(name)) yield* checkIosModule(files, name);
+    if (!IOS_ONLY_MODULES.includes(name)) yield* checkAndroidModule(files, name);
   }
 }

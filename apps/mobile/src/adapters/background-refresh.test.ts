@@ -1,15 +1,22 @@
 import { expect, it, vi } from 'vitest';
 import { createBackgroundRefresh } from './background-refresh';
 
-function registerTask(task) {
+function registerTask(task, taskStarter = null) {
   const library = {
     configure: vi.fn().mockRejectedValue(new Error('Background App Refresh is off')),
     registerHeadlessTask: vi.fn(),
     finish: vi.fn(),
   };
-  createBackgroundRefresh(library).registerTask(task);
+  const registry = { registerHeadlessTask: vi.fn() };
+  createBackgroundRefresh(library, registry, taskStarter).registerTask(task);
   const [, onEvent, onTimeout] = library.configure.mock.lastCall;
-  return { finish: library.finish, onEvent, onTimeout, onHeadlessEvent: library.registerHeadlessTask.mock.lastCall[0] };
+  return {
+    registry,
+    finish: library.finish,
+    onEvent,
+    onTimeout,
+    onHeadlessEvent: library.registerHeadlessTask.mock.lastCall[0],
+  };
 }
 
 it('finishes an event only after the task has settled', async () => {
@@ -35,4 +42,15 @@ it('finishes a timeout without starting the task', async () => {
   await onHeadlessEvent({ taskId: 'second', timeout: true });
   expect(finish.mock.calls).toEqual([['first'], ['second']]);
   expect(task).not.toHaveBeenCalled();
+});
+
+it('runs an event as a headless task on Android', async () => {
+  const [task, startTask] = [vi.fn(async () => {}), vi.fn()];
+  const { registry, finish, onEvent } = registerTask(task, { startTask });
+  const [taskKey, provideTask] = registry.registerHeadlessTask.mock.lastCall;
+  onEvent('fetch');
+  expect(startTask).toHaveBeenCalledWith(taskKey, 'fetch');
+  await provideTask()({ taskId: 'fetch' });
+  expect(task).toHaveBeenCalledOnce();
+  expect(finish).toHaveBeenCalledExactlyOnceWith('fetch');
 });

@@ -1,6 +1,6 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 import { systemClock } from '@pressure-log/core/time';
-import { Platform } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { Adapters } from '../interfaces/adapters';
 import type { Stores } from '../interfaces/key-value-store';
@@ -20,6 +20,7 @@ import { createNotifications } from './notifications';
 import { createPrinter } from './printer';
 import { createSecureStore } from './secure-store';
 import NativeBarometer from './specs/NativeBarometer';
+import NativeHeadlessTaskStarter from './specs/NativeHeadlessTaskStarter';
 import NativePrinter from './specs/NativePrinter';
 import NativeSnapshotPublisher from './specs/NativeSnapshotPublisher';
 import NativeWatchInbox from './specs/NativeWatchInbox';
@@ -40,7 +41,7 @@ export function createNativeAdapters(serverUrl: string): Adapters {
     haptics: createHaptics(),
     network: createNetwork(),
     openStores: openNativeStores,
-    backgroundRefresh: createBackgroundRefresh(BackgroundFetch),
+    backgroundRefresh: createBackgroundRefresh(BackgroundFetch, AppRegistry, NativeHeadlessTaskStarter),
     barometer: createBarometer(NativeBarometer),
     billing: createBilling(),
     dateTimePicker: createDateTimePicker(),

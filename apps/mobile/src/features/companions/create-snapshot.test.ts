@@ -36,9 +36,9 @@ it('gives each hour its own value, trend and outlook', () => {
     maximumText: '1015.0',
   });
   expect([0, 20, 33, 47].map((index) => snapshot.hours[index])).toMatchObject([
-    { timeText: '12:00', valueText: '1013.0', level: 0.8, outlookText: 'No drop in the next 24 hours' },
+    { timeText: '12:00', valueText: '1013.0', level: 0.8, outlookText: 'No sharp drop in the next 24 hours' },
     { trendText: 'Steady', isInDrop: false, outlookText: 'Falls 6.0 hPa from Thu 18:00' },
-    { trendText: 'Falling', isInDrop: true, outlookText: 'Falls 6.0 hPa until Fri 00:00' },
+    { trendText: 'Falling', isInDrop: true, outlookText: 'A drop of 6.0 hPa, until Fri 00:00' },
     { valueText: '1007.0', level: 0.2, isInDrop: false, endTime: Date.parse('2027-01-15T03:00:00Z') },
   ]);
 });
@@ -47,7 +47,7 @@ it('never understates a drop that enters the 24-hour outlook', () => {
   const texts = createTestSnapshot(getFrontTenths)
     .hours.slice(0, 30)
     .map((hour) => hour.outlookText);
-  expect([...new Set(texts)]).toEqual(['No drop in the next 24 hours', 'Falls 6.0 hPa from Thu 18:00']);
+  expect([...new Set(texts)]).toEqual(['No sharp drop in the next 24 hours', 'Falls 6.0 hPa from Thu 18:00']);
 });
 
 it("uses the user's language and unit", () => {

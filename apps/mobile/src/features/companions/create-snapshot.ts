@@ -4,7 +4,7 @@ import {
   type PressureSnapshot,
   type SnapshotHour,
 } from '@pressure-log/core/companions';
-import { findDropOutlook, findPressureTrend } from '@pressure-log/core/outlook';
+import { findDropOutlook, findExtremes, findPressureTrend, getChartRange } from '@pressure-log/core/outlook';
 import { CHANGE_WINDOW_HOURS, findDrops, sliceSeries, type AlertRule } from '@pressure-log/core/pressure';
 import { HOUR_MS, HOURS_PER_DAY, toEpochHour, toLocalDateTime } from '@pressure-log/core/time';
 import { MAX_SERIES_AGE_MS } from '@pressure-log/core/weather';
@@ -15,7 +15,6 @@ import type { Forecast } from '../../weather/forecast';
 /** U+FE0E prevents the emoji presentation of the diagonal arrows. */
 const TREND_SYMBOLS = { falling: '↘\uFE0E', steady: '→', rising: '↗\uFE0E' };
 const MISSING_VALUE_TEXT = '–';
-const MIN_GRAPH_SPAN_TENTHS = 100;
 
 export interface SnapshotOptions {
   forecast: Pick<Forecast, 'series' | 'fetchedAt'>;
@@ -42,7 +41,7 @@ function describeOutlook(hour: number, { forecast, alertRule, timeZone, formatte
   return t(hasBegun ? 'companions.currentDrop' : 'companions.nextDrop', {
     drop: formatter.formatPressure(nextDrop.dropTenths),
     weekday: formatter.formatDate(date, 'weekday'),
-    time: formatter.formatTime(time),
+    time: formatter.formatHour(time),
   });
 }
 
@@ -51,13 +50,11 @@ export function createSnapshot(options: SnapshotOptions): PressureSnapshot | nul
   const { forecast, timeZone, formatter, t } = options;
   const startHour = toEpochHour(options.now);
   const endHour = startHour + SNAPSHOT_HOUR_COUNT;
-  const { tenths } = sliceSeries(forecast.series, { startHour, endHour });
-  const knownTenths = tenths.filter((value) => value !== null);
-  if (knownTenths.length === 0) return null;
+  const series = sliceSeries(forecast.series, { startHour, endHour });
+  const extremes = findExtremes(series);
+  if (extremes === null) return null;
 
-  const [lowestTenths, highestTenths] = [Math.min(...knownTenths), Math.max(...knownTenths)];
-  const spanTenths = Math.max(highestTenths - lowestTenths, MIN_GRAPH_SPAN_TENTHS);
-  const minimumTenths = Math.floor((lowestTenths + highestTenths - spanTenths) / 2);
+  const { minTenths, maxTenths } = getChartRange(extremes);
   const drops = findDrops(forecast.series, { startHour: startHour - CHANGE_WINDOW_HOURS, endHour }, options.alertRule);
 
   function createHour(valueTenths: number | null, index: number): SnapshotHour {
@@ -66,12 +63,12 @@ export function createSnapshot(options: SnapshotOptions): PressureSnapshot | nul
     return {
       startTime: hour * HOUR_MS,
       endTime: (hour + 1) * HOUR_MS,
-      timeText: formatter.formatTime(toLocalDateTime(hour * HOUR_MS, timeZone).time),
+      timeText: formatter.formatHour(toLocalDateTime(hour * HOUR_MS, timeZone).time),
       valueText: valueTenths === null ? MISSING_VALUE_TEXT : formatter.formatPressureValue(valueTenths),
       trendSymbol: direction ? TREND_SYMBOLS[direction] : '',
-      trendText: direction ? t(`companions.trend.${direction}`) : '',
+      trendText: direction ? t(`today.trend.${direction}`) : '',
       outlookText: describeOutlook(hour, options),
-      level: valueTenths === null ? null : (valueTenths - minimumTenths) / spanTenths,
+      level: valueTenths === null ? null : (valueTenths - minTenths) / (maxTenths - minTenths),
       isInDrop: drops.some((drop) => drop.startHour <= hour && hour < drop.endHour),
     };
   }
@@ -87,8 +84,8 @@ export function createSnapshot(options: SnapshotOptions): PressureSnapshot | nul
       date: formatter.formatDate(fetched.date, 'monthDay'),
       time: formatter.formatTime(fetched.time),
     }),
-    minimumText: formatter.formatPressureValue(minimumTenths),
-    maximumText: formatter.formatPressureValue(minimumTenths + spanTenths),
-    hours: tenths.map(createHour),
+    minimumText: formatter.formatPressureValue(minTenths),
+    maximumText: formatter.formatPressureValue(maxTenths),
+    hours: series.tenths.map(createHour),
   };
 }
