@@ -28,7 +28,7 @@ export const EntryRow = memo(function EntryRow({ entry, isFirstRow, isLastRow }:
   const handleDelete = (): void => reportWriteFailure(deleteEntry(entry.id));
 
   const renderDeleteAction = (): ReactNode => (
-    <View style={[styles.action, { backgroundColor: colors.danger }]}>
+    <View style={[styles.action, isActionVisible && { backgroundColor: colors.danger }]}>
       {isActionVisible && (
         <Touchable onPress={handleDelete} style={styles.deleteButton}>
           <Icon icon={Trash} color="surface" />

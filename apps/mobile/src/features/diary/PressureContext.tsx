@@ -11,7 +11,7 @@ import { spacing, Text, useTheme } from '../../ui';
 import { useEntrySeries } from './use-entry-series';
 
 const RADIUS_HOURS = 12;
-const WIDTH = 72;
+const WIDTH = 52;
 const HEIGHT = 32;
 const MARKER_RADIUS = 3.5;
 
@@ -79,6 +79,6 @@ export function PressureContext({ entry }: { entry: Entry }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  summary: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  summary: { maxWidth: '100%' },
 });

@@ -5,7 +5,8 @@ import xor from 'lodash/xor';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, FacePicker, FieldError, Text, TextField, WrapRow } from '../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Card, Chip, FacePicker, FieldError, spacing, Text, TextField, WrapRow } from '../../ui';
 import { useDraftError } from './use-draft-error';
 
 export function FaceCard(): ReactNode {
@@ -14,13 +15,15 @@ export function FaceCard(): ReactNode {
   const error = useDraftError(fieldState.error);
   return (
     <Card title={t('entryEditor.fields.face')}>
-      <FacePicker
-        label={t('entryEditor.fields.face')}
-        testIdPrefix="editor-face"
-        faceSize={42}
-        selectedFace={field.value}
-        onSelect={field.onChange}
-      />
+      <View style={styles.faces}>
+        <FacePicker
+          label={t('entryEditor.fields.face')}
+          testIdPrefix="editor-face"
+          faceSize={42}
+          selectedFace={field.value}
+          onSelect={field.onChange}
+        />
+      </View>
       <FieldError message={error} />
     </Card>
   );
@@ -58,7 +61,7 @@ export function TagsCard(): ReactNode {
   );
 }
 
-/** The input has no `maxLength`: that counts UTF-16 units, and would cut pasted text without a word. */
+/** The input has no `maxLength`: that counts UTF-16 units, and would silently truncate pasted text. */
 export function NoteCard({ maxLength }: { maxLength: number }): ReactNode {
   const { t } = useTranslation();
   const {
@@ -81,3 +84,5 @@ export function NoteCard({ maxLength }: { maxLength: number }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ faces: { marginHorizontal: -spacing.sm } });

@@ -8,13 +8,15 @@ import {
 } from '@pressure-log/core/entries';
 import { getWarningLevel } from '@pressure-log/core/warning-signs';
 import Trash from 'lucide-react-native/icons/trash';
-import { useMemo, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { v4 as createUuid } from 'uuid';
 import { useServices } from '../../services/context';
 import { useStoredValue } from '../../services/hooks';
 import { ARE_TAGS_ON } from '../../storage/preferences';
 import { Button, FieldError, Screen, useReportWriteFailure } from '../../ui';
+import { recordBarometerReading } from '../barometer';
 import { useDeleteEntry } from '../diary';
 import { FaceCard, NoteCard, TagsCard } from './DetailCards';
 import { MedicationCard } from './MedicationCard';
@@ -26,14 +28,14 @@ import { useEditorExit } from './use-editor-exit';
 
 const VALIDATED_FIELD_NAMES = ['face', 'date', 'time', 'doses', 'note'] as const;
 
-export function EntryForm({ isFaceChosen, ...target }: EditorTarget & { isFaceChosen: boolean }): ReactNode {
-  const { entryId, original } = target;
+export function EntryForm({ entryId, original, isFaceChosen }: EditorTarget & { isFaceChosen: boolean }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const deleteEntry = useDeleteEntry();
   const reportWriteFailure = useReportWriteFailure();
   const [areTagsOn] = useStoredValue(ARE_TAGS_ON);
-  const schema = useMemo(() => createEntryDraftSchema(original, services.adapters.clock), [original, services]);
+  const [insertId] = useState(() => createUuid());
+  const [schema] = useState(() => createEntryDraftSchema(original, services.adapters.clock));
   const form = useForm<EntryDraft, unknown, ValidEntryDraft>({
     defaultValues: { ...createEntryDraft(original), face: isFaceChosen ? original.face : null },
     resolver: zodResolver(schema),
@@ -44,7 +46,8 @@ export function EntryForm({ isFaceChosen, ...target }: EditorTarget & { isFaceCh
 
   const submitForm = form.handleSubmit(async (draft) => {
     try {
-      const savedEntryId = await saveEntry(services, target, draft);
+      const savedEntryId = await saveEntry(services, { entryId, original, insertId }, draft);
+      if (entryId === undefined) void recordBarometerReading(services, savedEntryId);
       services.adapters.haptics.playConfirmation();
       exitToDiary(getWarningLevel(draft.symptoms) === 'emergency' ? { warningEntryId: savedEntryId } : {});
     } catch {
@@ -83,7 +86,7 @@ export function EntryForm({ isFaceChosen, ...target }: EditorTarget & { isFaceCh
         {(areTagsOn || original.tags.length > 0 || original.impact !== null) && <TagsCard />}
         <NoteCard maxLength={getMaxNoteCodePoints(original.source)} />
         {entryId !== undefined && <TimeAndLocationCard original={original} />}
-        <PressureCard {...target} />
+        <PressureCard entryId={entryId} original={original} />
         {entryId !== undefined && (
           <Button
             variant="destructive"

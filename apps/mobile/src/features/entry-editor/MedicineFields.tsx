@@ -3,26 +3,27 @@ import { suggestMedicineClass, suggestMedicines } from '@pressure-log/core/medic
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
-import { Chip, FieldError, Text, TextField, WrapRow } from '../../ui';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Chip, FieldError, radius, spacing, Text, TextField, Touchable, useTheme, WrapRow } from '../../ui';
 import { useDraftError } from './use-draft-error';
 
 const MAX_SUGGESTION_COUNT = 5;
 
 export function MedicineFields({ index, ownMedicines }: { index: number; ownMedicines: readonly Dose[] }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const {
     field: { ref, value: name, onChange: setName },
-    fieldState: nameState,
+    fieldState: { error: nameIssue },
     formState: { isSubmitted },
   } = useController<EntryDraft, `doses.${number}.name`>({ name: `doses.${index}.name` });
   const {
     field: { value: selectedClass, onChange: setClass },
-    fieldState: classState,
+    fieldState: { error: classIssue },
   } = useController<EntryDraft, `doses.${number}.class`>({ name: `doses.${index}.class` });
   // A row starts incomplete, which is no error until the user tries to save.
-  const nameError = useDraftError(isSubmitted || name !== '' ? nameState.error : undefined);
-  const classError = useDraftError(isSubmitted ? classState.error : undefined);
+  const nameError = useDraftError(isSubmitted || name !== '' ? nameIssue : undefined);
+  const classError = useDraftError(isSubmitted ? classIssue : undefined);
   const [chosenClass, setChosenClass] = useState<MedicationClass | null>(null);
   const [isTyping, setIsTyping] = useState(false);
   const suggestions = isTyping ? suggestMedicines(name, ownMedicines).slice(0, MAX_SUGGESTION_COUNT) : [];
@@ -59,11 +60,22 @@ export function MedicineFields({ index, ownMedicines }: { index: number; ownMedi
         onChangeText={changeName}
       />
       {suggestions.length > 0 && (
-        <WrapRow role="group" aria-label={t('entryEditor.suggestions')}>
+        <View
+          role="group"
+          aria-label={t('entryEditor.suggestions')}
+          style={[styles.suggestions, { backgroundColor: colors.background }]}
+        >
           {suggestions.map((medicine) => (
-            <Chip key={medicine.name} label={medicine.name} onPress={() => acceptSuggestion(medicine.name)} />
+            <Touchable key={medicine.name} onPress={() => acceptSuggestion(medicine.name)} style={styles.suggestion}>
+              <Text variant="label" color="accent" style={styles.suggestedName}>
+                {medicine.name}
+              </Text>
+              <Text variant="caption" color="secondaryText">
+                {t(`vocabulary.medicationClasses.${medicine.class}`)}
+              </Text>
+            </Touchable>
           ))}
-        </WrapRow>
+        </View>
       )}
       <Text variant="label">{t('entryEditor.medicineClass')}</Text>
       <WrapRow role="radiogroup" aria-label={t('entryEditor.medicineClass')}>
@@ -84,3 +96,9 @@ export function MedicineFields({ index, ownMedicines }: { index: number; ownMedi
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestions: { borderRadius: radius.control },
+  suggestion: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
+  suggestedName: { flex: 1 },
+});

@@ -6,7 +6,6 @@ import {
 } from '@pressure-log/core/entries';
 import type { Services } from '../../services/services';
 import { findCachedEntryPressure } from '../../weather/forecast';
-import { recordBarometerReading } from '../barometer';
 
 export interface EditorTarget {
   /** Undefined for a new entry. */
@@ -20,10 +19,13 @@ export function resolveEntryPressure(services: Services, fields: EntryFields): E
   return getEntryPressureTenths(fields) === null ? findCachedEntryPressure(services, fields) : fields.pressure;
 }
 
-/** Returns the ID of the stored entry. One that another phone deleted meanwhile is stored under a new ID. */
+/**
+ * Returns the ID of the stored entry. A new entry, or one that another phone deleted meanwhile, is stored under
+ * `insertId`, so a repeated call adds no duplicate.
+ */
 export async function saveEntry(
   services: Services,
-  { entryId, original }: EditorTarget,
+  { entryId, original, insertId }: EditorTarget & { insertId: string },
   draft: ValidEntryDraft,
 ): Promise<string> {
   const { diary, adapters } = services;
@@ -33,12 +35,11 @@ export async function saveEntry(
     return { ...changedFields, pressure: resolveEntryPressure(services, changedFields) };
   }
 
-  if (entryId === undefined) {
-    const newEntryId = await diary.createEntry(applyChanges({ ...original, createdAt: adapters.clock.getTime() }));
-    void recordBarometerReading(services, newEntryId);
-    return newEntryId;
+  if (entryId !== undefined) {
+    await diary.updateEntries([entryId], applyChanges);
+    if (diary.state.getState().entries.some(({ id }) => id === entryId)) return entryId;
   }
-  await diary.updateEntries([entryId], applyChanges);
-  const isStored = diary.state.getState().entries.some(({ id }) => id === entryId);
-  return isStored ? entryId : diary.createEntry(applyChanges(original));
+  const createdAt = entryId === undefined ? adapters.clock.getTime() : original.createdAt;
+  await diary.insertEntries([{ ...applyChanges(original), createdAt, id: insertId }]);
+  return insertId;
 }
