@@ -2,7 +2,7 @@ import { generateKeyPairSync, randomUUID, X509Certificate } from 'node:crypto';
 import { PRODUCT_IDS } from '@pressure-log/core/billing';
 import { DAY_MS } from '@pressure-log/core/time';
 import { SignJWT } from 'jose';
-import jsrsasign from 'jsrsasign';
+import { createCertificate } from './certificate';
 
 const BUNDLE_ID = 'example.pressurelog';
 const APP_APPLE_ID = 1234;
@@ -10,23 +10,6 @@ const AUTHORITY_EXTENSION = { extname: 'basicConstraints', cA: true, critical: t
 const ASN1_NULL = '0500';
 const INTERMEDIATE_EXTENSION = { extname: '1.2.840.113635.100.6.2.1', extn: ASN1_NULL };
 const LEAF_EXTENSION = { extname: '1.2.840.113635.100.6.11.1', extn: ASN1_NULL };
-
-function createCertificate(name, extensions, issuer = undefined) {
-  const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-  const certificate = new jsrsasign.KJUR.asn1.x509.Certificate({
-    version: 3,
-    serial: { int: 1 },
-    issuer: { str: `/CN=${issuer?.name ?? name}` },
-    subject: { str: `/CN=${name}` },
-    notbefore: '200101000000Z',
-    notafter: '490101000000Z',
-    sbjpubkey: publicKey.export({ type: 'spki', format: 'pem' }),
-    ext: extensions,
-    sigalg: 'SHA256withECDSA',
-    cakey: (issuer?.privateKey ?? privateKey).export({ type: 'pkcs8', format: 'pem' }),
-  });
-  return { name, privateKey, der: new X509Certificate(certificate.getPEM()).raw };
-}
 
 /** Returns the payload of a weekly subscription's first transaction. */
 export function createTransaction(purchaseDate, fields = {}) {

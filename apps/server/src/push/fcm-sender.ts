@@ -2,6 +2,7 @@ import { ANDROID_CHANNEL_IDS, type PushMessage } from '@pressure-log/core/alerts
 import { MINUTE_MS, type Clock } from '@pressure-log/core/time';
 import { gaxios, JWT } from 'google-auth-library';
 import { z } from 'zod';
+import { parseRetryTime } from '../http/retry-after';
 import type { PushResult, PushSender } from './push-sender';
 
 const errorBodySchema = z.object({
@@ -42,11 +43,6 @@ function createFcmMessage(token: string, message: PushMessage, now: number): obj
   };
 }
 
-/** Returns 0 for an absent or malformed header. */
-function parseRetryAfterMs(header: string | null): number {
-  return Math.max(0, Number(header) * 1000 || Date.parse(header ?? '') - Date.now() || 0);
-}
-
 function classifyFailure({ status, headers, data }: gaxios.GaxiosResponse<unknown>, requestTime: number): PushResult {
   const { message = '', details = [] } = errorBodySchema.safeParse(data).data?.error ?? {};
   const reason = details.find((detail) => detail.errorCode !== undefined)?.errorCode ?? `Status${status}`;
@@ -57,7 +53,7 @@ function classifyFailure({ status, headers, data }: gaxios.GaxiosResponse<unknow
     return { status: 'invalidToken', reason, invalidSince: requestTime };
   }
   if (status !== 429 && status < 500) return { status: 'rejected', reason };
-  const minDelayMs = parseRetryAfterMs(headers.get('retry-after')) || (status === 429 ? MINUTE_MS : 0);
+  const minDelayMs = Math.max(0, parseRetryTime({ headers }) - Date.now()) || (status === 429 ? MINUTE_MS : 0);
   return { status: 'retryable', reason, minDelayMs };
 }
 

@@ -1,4 +1,3 @@
-import { createPublicKey } from 'node:crypto';
 import { jwtVerify } from 'jose';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startApnsServer } from '../../../../test/mocks/apns-server';
@@ -34,10 +33,7 @@ describe('APNs sender', () => {
       'apns-collapse-id': 'collapse',
       'apns-expiration': String(NOW / 1000 + 3600),
     });
-    const token = await jwtVerify(
-      headers.authorization.replace('bearer ', ''),
-      createPublicKey(apns.providerPublicKey),
-    );
+    const token = await jwtVerify(headers.authorization.replace('bearer ', ''), apns.providerPublicKey);
     expect(token).toMatchObject({ protectedHeader: { kid: 'KEY1234567' }, payload: { iss: 'TEAM123456' } });
   });
 
@@ -119,6 +115,8 @@ describe('FCM sender', () => {
     [503, 'UNAVAILABLE', { headers: { 'retry-after': '45' } }, { status: 'retryable', minDelayMs: 45_000 }],
     [500, 'INTERNAL', {}, { status: 'retryable', minDelayMs: 0 }],
   ])('maps %i %s %j to %j after one request', async (status, errorCode, options, expected) => {
+    vi.setSystemTime(Date.now());
+    onTestFinished(() => vi.useRealTimers());
     fcm.getReply = () => createFcmError(status, errorCode, options);
     expect(await sender.sendPush(device, message)).toMatchObject(expected);
     expect(fcm.messages).toHaveLength(1);

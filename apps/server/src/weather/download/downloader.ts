@@ -1,5 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import pRetry from 'p-retry';
+import { parseRetryTime } from '../../http/retry-after';
 
 const RETRY_COUNT = 3;
 const MAX_RETRY_AFTER_MS = 120_000;
@@ -28,12 +29,6 @@ export class DownloadError extends Error {}
 
 function formatRange({ offset, length }: ByteRange): string {
   return `bytes=${offset}-${length === null ? '' : offset + length - 1}`;
-}
-
-/** Retry-After holds either seconds or an HTTP date. Returns epoch milliseconds, or 0 without a valid header. */
-function parseRetryTime({ headers }: Response): number {
-  const value = headers.get('retry-after') ?? '';
-  return /^\d+$/.test(value) ? Date.now() + 1000 * Number(value) : Date.parse(value) || 0;
 }
 
 async function readBody(body: AsyncIterable<Uint8Array>): Promise<Buffer> {

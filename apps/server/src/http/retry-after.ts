@@ -1,0 +1,5 @@
+/** Retry-After holds either seconds or an HTTP date. Returns epoch milliseconds, or 0 without a valid header. */
+export function parseRetryTime({ headers }: Pick<Response, 'headers'>): number {
+  const value = headers.get('retry-after') ?? '';
+  return /^\d+$/.test(value) ? Date.now() + 1000 * Number(value) : Date.parse(value) || 0;
+}
