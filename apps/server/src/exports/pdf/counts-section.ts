@@ -14,12 +14,20 @@ function formatPValue(pValue: number): string {
 export function writeCountsSection(writer: PageWriter, { counts, language, unit }: PdfRequest): void {
   const messages = PDF_MESSAGES[language];
   writer.writeHeading(messages.counts, MIN_TABLE_HEIGHT);
-  if (counts === null || counts.result === null) {
-    writer.writeParagraph(counts === null ? messages.countsUnavailable : messages.tooFewDays, TEXT_STYLES.body);
+  if (counts === null) {
+    writer.writeParagraph(messages.countsUnavailable, TEXT_STYLES.body);
+    return;
+  }
+  const { result, undeterminedDayCount, lapseDayCount } = counts;
+  const exclusionCaptions = [
+    undeterminedDayCount > 0 ? messages.formatUndetermined(messages.formatDays(undeterminedDayCount)) : '',
+    lapseDayCount > 0 ? messages.formatLapses(messages.formatDays(lapseDayCount)) : '',
+  ];
+  if (result === null) {
+    writer.writeParagraph([messages.tooFewDays, ...exclusionCaptions].join('\n'), TEXT_STYLES.body);
     return;
   }
 
-  const { result, undeterminedDayCount, lapseDayCount } = counts;
   const titles = ['', messages.days, messages.countedUnwell, messages.share];
   const columns = titles.map((title) => ({ title, width: 1, isNumeric: title !== '' }));
   const rows = (['dropDays', 'otherDays'] as const).map((kind) => {
@@ -29,8 +37,7 @@ export function writeCountsSection(writer: PageWriter, { counts, language, unit 
   const captions = [
     messages.formatMethod(formatPressure(DROP_DAY_THRESHOLD_TENTHS, unit), formatPValue(result.pValue)),
     messages.formatCoverage(counts.loggedDayCount, counts.windowDayCount),
-    undeterminedDayCount > 0 ? messages.formatUndetermined(messages.formatDays(undeterminedDayCount)) : '',
-    lapseDayCount > 0 ? messages.formatLapses(messages.formatDays(lapseDayCount)) : '',
+    ...exclusionCaptions,
   ];
   writer.writeParagraph(messages.verdicts[result.verdict], TEXT_STYLES.strongBody);
   writeTable(writer, columns, rows);

@@ -40,4 +40,5 @@ export function writeEntriesSection(writer: PageWriter, request: PdfRequest): vo
   const rows = request.entries.map((entry) => createEntryRow(entry, request));
   writer.writeHeading(messages.formatEntriesTitle(rows.length), MIN_TABLE_HEIGHT);
   writeTable(writer, columns, rows);
+  if (writer.typesetter.hasReplacedCharacters) writer.writeParagraph(messages.replacementCaption, TEXT_STYLES.caption);
 }

@@ -11,7 +11,7 @@ interface FontFile {
 
 const require = createRequire(import.meta.url);
 
-const REPLACEMENT_CHARACTER = '\uFFFD';
+export const REPLACEMENT_CHARACTER = '\uFFFD';
 const EMOJI_PRESENTATION = /\p{Emoji_Presentation}|\uFE0F/u;
 const INVISIBLE_CHARACTERS = /\p{Default_Ignorable_Code_Point}/gu;
 

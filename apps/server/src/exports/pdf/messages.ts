@@ -51,6 +51,7 @@ const en = {
   feeling: 'Feeling',
   medication: 'Medication',
   note: 'Note',
+  replacementCaption: '\uFFFD stands for a character that this PDF cannot show. The CSV export has the full text.',
   badges: { addedLater: 'Added later', imported: 'Imported' },
 };
 
@@ -101,6 +102,7 @@ const ja: typeof en = {
   feeling: '体調',
   medication: '服薬',
   note: 'メモ',
+  replacementCaption: '\uFFFD はPDFに表示できない文字です。全文はCSVで書き出せます。',
   badges: { addedLater: 'あとから追加', imported: '取り込み' },
 };
 

@@ -1,7 +1,7 @@
 /** Font fallback and line breaking across fonts. PDFKit wraps text in a single font only. */
 import { LineBreaker } from 'linebreak';
 import { LRUCache } from 'lru-cache';
-import { selectFont, type FontWeight } from './fonts';
+import { REPLACEMENT_CHARACTER, selectFont, type FontWeight } from './fonts';
 
 const MAX_CACHED_WORD_COUNT = 50_000;
 /** Bounds the input of `Intl.Segmenter`, whose time is quadratic in the length of its string. */
@@ -50,6 +50,7 @@ function appendRun(runs: Run[], run: Run): void {
 }
 
 export class Typesetter {
+  hasReplacedCharacters = false;
   private readonly wordCache = new LRUCache<string, Line>({ max: MAX_CACHED_WORD_COUNT });
 
   constructor(private readonly document: PDFKit.PDFDocument) {}
@@ -95,6 +96,7 @@ export class Typesetter {
     for (const run of line.runs) {
       run.widthEm = this.document.font(run.fontPath, 1).widthOfString(run.text);
       line.widthEm += run.widthEm;
+      this.hasReplacedCharacters ||= run.text.includes(REPLACEMENT_CHARACTER);
     }
     this.wordCache.set(cacheKey, line);
     return line;
