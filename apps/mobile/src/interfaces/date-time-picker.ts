@@ -1,7 +1,7 @@
 import type { LocalDate, LocalTime } from '@pressure-log/core/time';
 import type { ComponentType } from 'react';
 
-export interface PickerProps<TValue> {
+interface PickerProps<TValue> {
   /** Spoken by screen readers. */
   label: string;
   value: TValue;

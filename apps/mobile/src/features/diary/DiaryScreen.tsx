@@ -1,7 +1,8 @@
-import { LegendList } from '@legendapp/list/react-native';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useScrollToTop } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../navigation/routes';
@@ -27,6 +28,8 @@ export function DiaryScreen(): ReactNode {
   const navigation = useRootNavigation();
   const { diaryHistoryDays: dayCount } = useTier();
   const { items, hasHiddenEntries, loadNextPage } = useDiaryItems();
+  const listRef = useRef<LegendListRef>(null);
+  useScrollToTop(listRef);
   const openNewEntry = (): void => navigation.navigate('EntryEditor', {});
   const hiddenEntriesPrompt = hasHiddenEntries && (
     <ProPrompt title={t('diary.olderKept')} message={t('diary.olderKeptMessage', { dayCount })} />
@@ -61,6 +64,7 @@ export function DiaryScreen(): ReactNode {
       isScrollable={false}
     >
       <LegendList
+        ref={listRef}
         data={items}
         renderItem={renderItem}
         keyExtractor={getItemKey}
