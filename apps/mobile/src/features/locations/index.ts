@@ -3,3 +3,4 @@ export { LocationSearchScreen } from './LocationSearchScreen';
 export { LocationsScreen } from './LocationsScreen';
 export { LocationSwitcher, useSelectedLocation } from './LocationSwitcher';
 export { useDeviceLocationTracking } from './use-device-location-tracking';
+export { SearchResults as LocationSearchResults } from './SearchResults';
