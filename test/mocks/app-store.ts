@@ -1,4 +1,4 @@
-import { generateKeyPairSync, randomUUID, X509Certificate } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { PRODUCT_IDS } from '@pressure-log/core/billing';
 import { DAY_MS } from '@pressure-log/core/time';
 import { SignJWT } from 'jose';
