@@ -3,14 +3,15 @@ import { getEntryPressureTenths, readEntryPressure, type Entry, type EntryFields
 import { findCurrentLocation } from '@pressure-log/core/locations';
 import { isSameCell } from '@pressure-log/core/pressure';
 import { MINUTE_MS, toEpochHour } from '@pressure-log/core/time';
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, matchQuery, onlineManager } from '@tanstack/react-query';
 import debounce from 'lodash/debounce';
 import type { Services } from '../services/services';
+import { FORECAST_QUERY_KEY } from './query-keys';
 
 const DEBOUNCE_MS = 200;
 const RETRY_INTERVAL_MS = 15 * MINUTE_MS;
 
-type BackfillServices = Pick<Services, 'diary' | 'pressureHistory'>;
+type BackfillServices = Pick<Services, 'diary' | 'pressureHistory' | 'queryClient'>;
 
 async function fillCells({ diary }: BackfillServices): Promise<void> {
   const { entries, locations } = diary.state.getState();
@@ -64,6 +65,11 @@ export function startEntryBackfill(services: BackfillServices): () => void {
     services.diary.state.subscribe(() => schedulePass()),
     onlineManager.subscribe(scheduleFullPass),
     focusManager.subscribe(scheduleFullPass),
+    // A forecast that arrives shows that the server answers again.
+    services.queryClient.getQueryCache().subscribe((event) => {
+      const isSuccess = event.type === 'updated' && event.action.type === 'success';
+      if (isSuccess && matchQuery({ queryKey: [FORECAST_QUERY_KEY] }, event.query)) scheduleFullPass();
+    }),
   ];
   schedulePass();
   return () => {

@@ -35,9 +35,9 @@ async function fetchForecast({ http, adapters, pressureHistory }: Services, cell
   };
 }
 
-/** The server answers 503 until it has loaded its first model run. A 503 without a code comes from a proxy. */
+/** True until the server has loaded its first model run. */
 export function isForecastPreparing(error: Error | null): error is ApiError {
-  return error instanceof ApiError && error.status === 503 && error.code !== null;
+  return error instanceof ApiError && error.code === 'forecast_not_ready';
 }
 
 export function getRefetchIntervalMs(error: Error | null): number {

@@ -50,6 +50,12 @@ describe('GET /geocoding/search', () => {
     expect((await searchLocations(query, 'ja'))[0]).toMatchObject(expected);
   });
 
+  it('prefers the cities of the given country', async () => {
+    expect((await searchLocations('birmingham'))[0].country).toBe('United Kingdom');
+    const { matches } = await server.requestJson('GET', '/geocoding/search?query=birmingham&country=US');
+    expect(matches[0].region).toBe('Alabama');
+  });
+
   it.each(['zzzzqq', '.*', ',', '\0', '😀'])('finds nothing for %j', async (query) => {
     expect(await searchLocations(query)).toEqual([]);
   });

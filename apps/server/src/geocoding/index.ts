@@ -21,7 +21,11 @@ function createDegreesSchema(maxDegrees: number): z.ZodType<number, string> {
 
 const searchSchema = {
   summary: 'Finds cities by the start of their name in any language',
-  querystring: z.object({ query: z.string().trim().min(1).max(MAX_SEARCH_QUERY_LENGTH), language: languageSchema }),
+  querystring: z.object({
+    query: z.string().trim().min(1).max(MAX_SEARCH_QUERY_LENGTH),
+    language: languageSchema,
+    country: z.string().max(3).optional().describe('ISO 3166-1 alpha-2 code of a country whose cities rank higher'),
+  }),
   response: { 200: locationSearchResponseSchema },
 };
 
@@ -40,9 +44,9 @@ export function createGeocodingFeature(_context: FeatureContext): ServerFeature 
 
   return {
     registerRoutes(app) {
-      app.get('/geocoding/search', { schema: searchSchema }, async ({ query: { query, language } }) => {
+      app.get('/geocoding/search', { schema: searchSchema }, async ({ query: { query, language, country } }) => {
         searchIndex ??= getCities().then(buildSearchIndex);
-        const matches = searchCities(await searchIndex, query).map((city) => ({
+        const matches = searchCities(await searchIndex, query, country).map((city) => ({
           id: city.id,
           name: getCityName(city, language, query),
           region: getRegionName(city, language),

@@ -5,6 +5,7 @@ import { getCountryName, getRegionName } from './display-names';
 const MAX_MATCH_COUNT = 12;
 /** Places whose population is recorded as 0 still rank by how well they match. */
 const MIN_POPULATION = 500;
+const PREFERRED_COUNTRY_WEIGHT = 8;
 const COUNTRY_ABBREVIATIONS: Partial<Record<string, string>> = { US: 'usa', GB: 'uk', AE: 'uae' };
 
 interface SearchItem {
@@ -44,6 +45,10 @@ function getMatchWeight(names: string, prefix: string): number {
   return names.includes(`,${prefix},`) ? 30 : 1;
 }
 
+function getCityWeight({ population, countryCode }: City, preferredCountryCode: string | undefined): number {
+  return Math.max(population, MIN_POPULATION) * (countryCode === preferredCountryCode ? PREFERRED_COUNTRY_WEIGHT : 1);
+}
+
 function isInArea(city: City, areaWords: readonly string[]): boolean {
   const areaNames = [
     city.regionCode,
@@ -56,7 +61,7 @@ function isInArea(city: City, areaWords: readonly string[]): boolean {
 }
 
 /** Matches the start of any name, optionally followed by a region or country: "sao pa", "Paris, TX". */
-export function searchCities(index: SearchIndex, query: string): City[] {
+export function searchCities(index: SearchIndex, query: string, preferredCountryCode: string | undefined): City[] {
   const words = normalizeText(query).split(/[ ,]+/).filter(Boolean);
   if (words[0] === undefined) return [];
   const firstWord = `,${words[0]}`;
@@ -70,7 +75,7 @@ export function searchCities(index: SearchIndex, query: string): City[] {
       .filter(({ city, names }) => areaWords.length === 0 || (hasWholeWords(names) && isInArea(city, areaWords)))
       .map(({ city, names }) => ({
         city,
-        score: getMatchWeight(names, prefix) * Math.max(city.population, MIN_POPULATION),
+        score: getMatchWeight(names, prefix) * getCityWeight(city, preferredCountryCode),
       }))
       .filter(({ score }) => score > 0)
       .sort((first, second) => second.score - first.score);

@@ -8,7 +8,14 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useIsPro, useTier } from '../../services/hooks';
 import { Card, ProPrompt, SegmentedControl, spacing, Text, WrapRow } from '../../ui';
 import { useIsForecastStale, type Forecast } from '../../weather/forecast';
-import { ChartLegend, ForecastUpdateNote, isLoggedNear, PressureChart, useChartEntries } from '../pressure-chart';
+import {
+  ChartLegend,
+  ForecastUpdateNote,
+  isLoggedNear,
+  MAX_FACE_MARKER_COUNT,
+  PressureChart,
+  useChartEntries,
+} from '../pressure-chart';
 import { countRangeDays } from './graph-range';
 import { RangeHeader } from './RangeHeader';
 import { RangeStatistics } from './RangeStatistics';
@@ -57,8 +64,12 @@ export function GraphContent({ forecast, location }: { forecast: Forecast; locat
             mark={isStale ? 'staleDrop' : 'drop'}
             label={t('graph.legend.drop', { size: formatPressure(DROP_DAY_RULE.thresholdTenths) })}
           />
-          <ChartLegend mark="unwellEntry" label={t('graph.legend.unwellEntry')} />
-          <ChartLegend mark="otherEntry" label={t('graph.legend.otherEntry')} />
+          {entries.length > MAX_FACE_MARKER_COUNT && (
+            <>
+              <ChartLegend mark="unwellEntry" label={t('graph.legend.unwellEntry')} />
+              <ChartLegend mark="otherEntry" label={t('graph.legend.otherEntry')} />
+            </>
+          )}
           <ForecastUpdateNote forecast={forecast} />
         </WrapRow>
         {entries.some((entry) => !isLoggedNear(entry, location.cell)) && (

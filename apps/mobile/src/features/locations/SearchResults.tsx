@@ -20,10 +20,10 @@ interface SearchResultsProps {
 
 export function SearchResults({ text, onSelect }: SearchResultsProps): ReactNode {
   const { t, i18n } = useTranslation();
-  const { http } = useServices();
+  const { http, deviceState } = useServices();
   const isOnline = useIsOnline();
   const [debouncedText, setDebouncedText] = useState(text);
-  const query = { query: debouncedText, language: i18n.language };
+  const query = { query: debouncedText, language: i18n.language, country: deviceState.getState().regionCode };
   const { data, isError, isPlaceholderData, refetch } = useQuery({
     queryKey: ['locationSearch', query],
     queryFn: () => http.requestJson({ method: 'GET', path: '/geocoding/search', query }, locationSearchResponseSchema),

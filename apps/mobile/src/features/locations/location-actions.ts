@@ -60,11 +60,20 @@ function saveDeviceCell(services: LocationServices, cell: GridCell): Promise<voi
 
 /** Moves the current location to the position of the device, unless the user chose one by search. Never prompts. */
 export async function updateDeviceLocation(services: LocationServices): Promise<void> {
+  const requestTime = services.adapters.clock.getTime();
   const isFollowing = (): boolean => readCurrentLocation(services)?.followsDevice !== false;
   if (!isFollowing() || !(await services.adapters.geolocation.hasPermission())) return;
   const cell = await findDeviceCell(services);
   // The user can choose a location while the position is being determined.
-  if (cell !== null && isFollowing()) await saveDeviceCell(services, cell);
+  if (cell === null || !isFollowing()) return;
+  await saveDeviceCell(services, cell);
+  // A face that was tapped before the position arrived got the previous cell.
+  const { entries } = services.diary.state.getState();
+  const responseTime = services.adapters.clock.getTime();
+  const ids = entries
+    .filter(({ loggedFor }) => loggedFor >= requestTime && loggedFor <= responseTime)
+    .map(({ id }) => id);
+  await services.diary.updateEntries(ids, () => ({ cell }));
 }
 
 /** Asks for the permission, and makes the current location follow the device. Rejects if the write fails. */

@@ -3,8 +3,13 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, radius, spacing, Text, useTheme } from '../../ui';
+import { Illustration } from './Illustration';
+
+/** Window heights in points. On a shorter screen these parts would push the notice and the consent out of view. */
+const MIN_HEIGHT_FOR_FEATURES = 700;
+const MIN_HEIGHT_FOR_ILLUSTRATION = 840;
 
 const FEATURES = [
   { name: 'alerts', icon: Bell },
@@ -15,15 +20,18 @@ const FEATURES = [
 export function Introduction(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const features = height / fontScale >= MIN_HEIGHT_FOR_FEATURES ? FEATURES : [];
   return (
     <View style={styles.container}>
+      {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <Illustration />}
       <View style={styles.heading}>
         <Text role="heading" variant="largeTitle">
           {t('common.appName')}
         </Text>
         <Text color="secondaryText">{t('onboarding.tagline')}</Text>
       </View>
-      {FEATURES.map(({ name, icon }) => (
+      {features.map(({ name, icon }) => (
         <View key={name} style={styles.feature}>
           <View style={[styles.iconCircle, { backgroundColor: colors.accentFill }]}>
             <Icon icon={icon} color="accent" />

@@ -48,12 +48,19 @@ export const AxisLabels = memo(function AxisLabels({ plot }: { plot: Plot }): Re
         </ChartLabel>
       ))}
       {plot.timeTicks
-        .filter(({ labelKind, hour }) => labelKind !== null && plot.getX(hour) < plot.width - spacing.sm * fontScale)
+        .filter(
+          ({ labelKind, labelHour }) =>
+            labelKind !== null && plot.getX(labelHour) < plot.width - spacing.sm * fontScale,
+        )
         .map((tick) => (
           <ChartLabel
             key={tick.hour}
             color={tick.labelKind === 'time' ? 'secondaryText' : 'text'}
-            style={{ top: height + spacing.xs, left: plot.getX(tick.hour) - timeLabelWidth / 2, width: timeLabelWidth }}
+            style={{
+              top: height + spacing.xs,
+              left: plot.getX(tick.labelHour) - timeLabelWidth / 2,
+              width: timeLabelWidth,
+            }}
           >
             {formatTick(tick, formatter)}
           </ChartLabel>

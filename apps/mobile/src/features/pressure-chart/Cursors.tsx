@@ -1,5 +1,6 @@
 import { getPressureTenths } from '@pressure-log/core/pressure';
 import { HOUR_MS, toLocalDateTime } from '@pressure-log/core/time';
+import clamp from 'lodash/clamp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -29,7 +30,7 @@ export function NowCursor({ plot }: { plot: Plot }): ReactNode {
   const hour = useNow() / HOUR_MS;
   if (hour < plot.range.startHour || hour > plot.range.endHour) return null;
   const width = TIME_LABEL_WIDTH * plot.fontScale;
-  const left = Math.max(-spacing.md, plot.getX(hour) - width / 2);
+  const left = clamp(plot.getX(hour), spacing.md, plot.width - spacing.xs) - width / 2;
   return (
     <View aria-hidden style={styles.overlay}>
       <ChartLabel color="text" style={{ top: -LABEL_ROW_HEIGHT * plot.fontScale, left, width }}>
@@ -51,7 +52,7 @@ export function ScrubCursor({ plot, hour }: { plot: Plot; hour: number }): React
   return (
     <View style={styles.overlay}>
       <CursorLine plot={plot} hour={hour} color="accent" />
-      <View style={[styles.readoutRow, { bottom: plot.height }]}>
+      <View style={[styles.readoutRow, { bottom: plot.height, backgroundColor: colors.surface }]}>
         <View style={{ flexGrow: x }} />
         <View testID="chart-readout" style={[styles.readout, { backgroundColor: colors.accentFill }]}>
           <Text variant="label">{tenths === null ? t('graph.noValue') : formatPressure(tenths)}</Text>
@@ -76,11 +77,15 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.round,
   },
-  readoutRow: { position: 'absolute', left: -spacing.sm, right: -spacing.sm, flexDirection: 'row' },
+  readoutRow: { position: 'absolute', left: -spacing.md, right: -spacing.md, flexDirection: 'row' },
   readout: {
     flexShrink: 1,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
     borderRadius: radius.control,
   },
 });

@@ -12,14 +12,12 @@ import { AxisLabels } from './AxisLabels';
 import { ChartGestures, type RangeUpdate } from './ChartGestures';
 import { NowCursor, ScrubCursor } from './Cursors';
 import { FaceMarkers } from './FaceMarkers';
-import { findNearestMarker, type Marker, type Point } from './markers';
+import { findNearestMarker, MAX_FACE_MARKER_COUNT, type Marker, type Point } from './markers';
 import { createPlot, findVisibleDrops, placeMarkers } from './plot';
 import { PlotCanvas } from './PlotCanvas';
 import { useChartSummary } from './use-chart-summary';
 
 const READOUT_DURATION_MS = 5000;
-/** With less width per marker, faces would hide the line. */
-const MIN_WIDTH_PER_FACE = 11;
 const NO_MARKERS: readonly Marker[] = [];
 
 export interface PressureChartProps {
@@ -55,7 +53,7 @@ export function PlotArea(props: PressureChartProps & { width: number; height: nu
   );
   const drops = useMemo(() => findVisibleDrops(series, range, dropRule), [series, range, dropRule]);
   const markers = useMemo(() => placeMarkers(plot, entries, cell), [plot, entries, cell]);
-  const areFacesShown = markers.length * MIN_WIDTH_PER_FACE <= width;
+  const areFacesShown = markers.length <= MAX_FACE_MARKER_COUNT;
   const summary = useChartSummary(plot, drops, entries);
   const openEntry = useCallback((entryId: string) => navigation.navigate('EntryEditor', { entryId }), [navigation]);
 

@@ -12,7 +12,7 @@ const Y_KEYS: 'level'[] = ['level'];
 const HIDDEN_Y_AXIS = [{ tickCount: 0, lineWidth: 0, labelOffset: 0 }];
 const HIDDEN_X_AXIS = { tickCount: 0, lineWidth: 0, labelOffset: 0 };
 const MAX_SEPARATOR_COUNT = 16;
-const DOT_RADIUS = 3.5;
+const DOT_RADIUS = 2.75;
 
 interface PlotCanvasProps {
   plot: Plot;
@@ -72,13 +72,13 @@ export const PlotCanvas = memo(function PlotCanvas({ plot, drops, dots, isStale 
             connectMissingData={false}
             curveType={isDense ? 'linear' : 'monotoneX'}
             color={isStale ? colors.outline : colors.accent}
-            strokeWidth={isDense ? 1.5 : 2.5}
+            strokeWidth={isDense ? 1.25 : 2.5}
             strokeCap="round"
             strokeJoin="round"
           />
           {dots.map((dot) => (
             <Group key={dot.entry.id}>
-              {renderDot(dot, DOT_RADIUS + 1, colors.secondaryText)}
+              {renderDot(dot, DOT_RADIUS + 0.75, colors.secondaryText)}
               {renderDot(dot, DOT_RADIUS, faceColors[dot.entry.face])}
             </Group>
           ))}

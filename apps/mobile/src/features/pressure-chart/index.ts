@@ -3,5 +3,5 @@ export { ForecastPlaceholder } from './ForecastPlaceholder';
 export { ForecastUpdateNote } from './ForecastUpdateNote';
 export { findVisibleDrops, sliceVisibleSeries } from './plot';
 export { PressureChart } from './PressureChart';
-export { isLoggedNear } from './markers';
+export { isLoggedNear, MAX_FACE_MARKER_COUNT } from './markers';
 export { useChartEntries } from './use-chart-entries';

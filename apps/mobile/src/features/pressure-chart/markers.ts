@@ -5,6 +5,9 @@ import minBy from 'lodash/minBy';
 /** About 100 km: a commute stays within one weather system. */
 const MAX_NEARBY_DEGREES = 1;
 
+/** More faces would hide the line, so a chart with more entries draws dots. */
+export const MAX_FACE_MARKER_COUNT = 24;
+
 export interface Point {
   x: number;
   y: number;

@@ -15,11 +15,13 @@ import range from 'lodash/range';
 const HOUR_STEPS = [1, 2, 3, 6, 12];
 const DAY_STEPS = [1, 2, 3, 7, 14, 21, 28, 56];
 /** A weekday needs this fraction of the width of a date or a time. */
-const WEEKDAY_WIDTH_FRACTION = 0.65;
+const WEEKDAY_WIDTH_FRACTION = 0.52;
 
 export interface TimeTick extends LocalDateTime {
   /** Epoch hours; fractional in a zone whose offset is. */
   hour: number;
+  /** Where the label is centred: in the middle of its day if the axis shows no times. */
+  labelHour: number;
   /** What the label shows. Null is a day separator without a label. */
   labelKind: 'time' | 'weekday' | 'date' | null;
 }
@@ -42,9 +44,12 @@ export function listTimeTicks(hourRange: HourRange, timeZone: string, maxLabelCo
         const time = `${String(wallClockHour).padStart(2, '0')}:00`;
         const instant = toInstant({ date, time }, timeZone);
         const isSkippedByDst = toLocalDateTime(instant, timeZone).time !== time;
-        return isSkippedByDst ? [] : [{ date, time, hour: instant / HOUR_MS, labelKind: 'time' }];
+        const hour = instant / HOUR_MS;
+        return isSkippedByDst ? [] : [{ date, time, hour, labelHour: hour, labelKind: 'time' }];
       });
-      return [{ date, time: '00:00', hour: getDayHours(date, timeZone).startHour, labelKind }, ...timeTicks];
+      const day = getDayHours(date, timeZone);
+      const labelHour = timeTicks.length === 0 ? (day.startHour + day.endHour) / 2 : day.startHour;
+      return [{ date, time: '00:00', hour: day.startHour, labelHour, labelKind }, ...timeTicks];
     })
-    .filter(({ hour }) => hour >= startHour && hour < endHour);
+    .filter(({ hour, labelHour }) => labelHour >= startHour && hour < endHour);
 }

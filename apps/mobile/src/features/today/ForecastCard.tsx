@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs + 2,
     maxWidth: '50%',
   },
 });

@@ -8,7 +8,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useRootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/context';
 import { useToday } from '../../services/hooks';
-import { Button, FieldError, spacing, Text } from '../../ui';
+import { Button, FieldError, radius, spacing, Text, useTheme } from '../../ui';
 import { canUndoLog, type QuickLog } from './quick-log';
 
 /** Long enough for someone in pain to put the phone down before adding details. */
@@ -24,6 +24,7 @@ function useConfirmedEntry(loggedEntry: Entry | null): Entry | null {
 /** Shows the question, and after a tap its confirmation. It is all that a tap renders before the next paint. */
 export const LogStatus = memo(function LogStatus({ quickLog }: { quickLog: QuickLog }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useRootNavigation();
   const { formatTime } = useFormatter();
   const today = useToday();
@@ -50,7 +51,10 @@ export const LogStatus = memo(function LogStatus({ quickLog }: { quickLog: Quick
           <FieldError message={error} />
         </View>
       )}
-      <View testID={entry === null ? undefined : 'log-confirmation'} style={styles.row}>
+      <View
+        testID={entry === null ? undefined : 'log-confirmation'}
+        style={[styles.row, entry && { backgroundColor: colors.accentFill }]}
+      >
         <View style={styles.texts}>
           <Text role="heading" variant={entry === null ? 'headline' : 'label'}>
             {title}
@@ -71,7 +75,7 @@ export const LogStatus = memo(function LogStatus({ quickLog }: { quickLog: Quick
             />
           )}
           <Button
-            variant={entry === null ? 'plain' : 'secondary'}
+            variant="plain"
             label={t('today.addDetails')}
             onPress={() => navigation.navigate('EntryEditor', { entryId: entry?.id })}
             style={styles.button}
@@ -84,7 +88,13 @@ export const LogStatus = memo(function LogStatus({ quickLog }: { quickLog: Quick
 
 const styles = StyleSheet.create({
   error: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: radius.card - spacing.xs,
+  },
   texts: { flexGrow: 1, flexShrink: 1, paddingStart: spacing.md },
   actions: { flexDirection: 'row', flexShrink: 1 },
   button: { flexShrink: 1, paddingHorizontal: spacing.md },

@@ -12,7 +12,7 @@ export const graph = {
   noValue: 'No data for this hour',
   noValues: 'There is no pressure data for these days.',
   loggedElsewhere: 'Logs made far from this place sit on the bottom edge.',
-  gestureHint: 'Drag to move, pinch to zoom, touch and hold to read. Tap a log to open it.',
+  gestureHint: 'Drag to move · Pinch to zoom · Hold to read',
   proTitle: 'Look back {{dayCount}} days',
   legend: { drop: 'Drop of {{size}}+ in 6 h', unwellEntry: 'Unwell', otherEntry: 'Other log' },
   statistics: {

@@ -14,7 +14,7 @@ export const graph: Translation<typeof en.graph> = {
   noValue: 'この時間のデータはありません',
   noValues: 'この期間の気圧データはありません。',
   loggedElsewhere: '離れた場所での記録は、グラフの下端に表示されます。',
-  gestureHint: 'ドラッグで移動、ピンチで拡大、長押しで値を表示。記録をタップすると開きます。',
+  gestureHint: 'ドラッグで移動・ピンチで拡大・長押しで値を表示',
   proTitle: '{{dayCount}}日前までさかのぼる',
   legend: { drop: '6時間で{{size}}以上低下', unwellEntry: '不調', otherEntry: 'その他' },
   statistics: {

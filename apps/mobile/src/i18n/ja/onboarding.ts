@@ -13,5 +13,5 @@ export const onboarding: Translation<typeof en.onboarding> = {
     '記録は健康に関する情報です。オンにすると、バックアップと同期のための保存に同意したことになります。オフならこの端末だけに残ります。設定でいつでも変更できます。',
   locationReason: '次に、予報のため位置情報の許可をお願いします。送信されるのはおおよその地域だけです。',
   continue: '続ける',
-  routes: { Import: '記録を取り込む', Account: '機種変更の引き継ぎ' },
+  routes: { Import: '記録を取り込む', Account: 'データ引き継ぎ' },
 };

@@ -5,7 +5,7 @@ export const today: Translation<typeof en.today> = {
   title: '今日',
   question: '今の体調は？',
   yesterdayQuestion: '昨日はどうでしたか？',
-  logged: '記録しました',
+  logged: '記録済み',
   logFailed: '記録を保存できませんでした。端末の空き容量を確認して、もう一度タップしてください。',
   addDetails: '詳細を追加',
   hours: '{{hourCount}}時間',
@@ -13,7 +13,7 @@ export const today: Translation<typeof en.today> = {
   showSpan: '{{span}}を表示',
   outlook: {
     drop: '{{day}}の{{start}}〜{{end}}に、気圧が{{size}}下がります',
-    ongoingDrop: '気圧が低下中です。{{start}}〜{{end}}で{{size}}下がります',
+    ongoingDrop: '気圧が低下中です\n{{start}}〜{{end}}で{{size}}',
     noDrop: 'この先{{span}}、急な気圧低下はない見込みです',
     noUnusualDrop: 'この先{{span}}、いつもと違う気圧低下はない見込みです',
     unknown: 'この先数時間の予報がありません',

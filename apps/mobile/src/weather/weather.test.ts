@@ -1,0 +1,81 @@
+import { createEntryFields, getEntryPressureTenths } from '@pressure-log/core/entries';
+import { DAY_MS, HOUR_MS, listDates, MINUTE_MS, toEpochHour } from '@pressure-log/core/time';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { openMemoryServices } from '../../../../test/support/memory-services';
+import { ApiError } from '../api/http-client';
+import { startEntryBackfill } from './entry-backfill';
+import { getRefetchIntervalMs } from './forecast';
+import { getForecastQueryKey } from './query-keys';
+
+const TOKYO = { lat: 35.75, lon: 139.75 };
+const DENVER = { lat: 39.75, lon: -105 };
+const POLL_OPTIONS = { timeout: 20_000 };
+
+let services, device, listEntries, requests, isServerReady;
+
+async function answerRequest(url) {
+  const { lat, lon, startDate, endDate } = Object.fromEntries(new URL(url).searchParams);
+  requests.push({ startDate, endDate });
+  if (!isServerReady) return Response.json({ code: 'forecast_not_ready', message: '' }, { status: 503 });
+  const time = listDates({ startDate, endDate }).flatMap((date) =>
+    Array.from({ length: 24 }, (_, hour) => `${date}T${String(hour).padStart(2, '0')}:00`),
+  );
+  return Response.json({
+    cell: { lat: Number(lat), lon: Number(lon) },
+    elevationMeters: 0,
+    modelRunTime: '2027-01-13T06:00:00Z',
+    hourly: { time, surface_pressure: time.map(() => (Number(lat) === DENVER.lat ? 835 : 1013)) },
+  });
+}
+
+beforeEach(async () => {
+  requests = [];
+  isServerReady = true;
+  ({ services, device, listEntries } = await openMemoryServices({ network: { fetch: answerRequest } }));
+});
+
+describe('getRefetchIntervalMs', () => {
+  it.each([
+    { scenario: 'a success', error: null, expected: HOUR_MS },
+    { scenario: 'a network error', error: new TypeError('Network request failed'), expected: 15 * MINUTE_MS },
+    { scenario: 'a 429', error: new ApiError(429, 'rate_limited', 5), expected: 15 * MINUTE_MS },
+    { scenario: 'a server without a run', error: new ApiError(503, 'forecast_not_ready', 60), expected: MINUTE_MS },
+  ])('waits $expected ms after $scenario', ({ error, expected }) => {
+    expect(getRefetchIntervalMs(error)).toBe(expected);
+  });
+});
+
+describe('PressureHistory', () => {
+  it('downloads 500 days in two requests, newest first, and never downloads a complete day again', async () => {
+    const endHour = toEpochHour(Date.parse('2027-01-01T00:00:00Z'));
+    const request = { cell: TOKYO, startHour: endHour - 500 * 24, endHour };
+    expect(await services.pressureHistory.readSeries(request)).toBeNull();
+    await services.pressureHistory.downloadSeries(request);
+    device.now += 100 * DAY_MS;
+    await services.pressureHistory.downloadSeries(request);
+    expect(requests).toEqual([
+      { startDate: '2025-11-27', endDate: '2026-12-31' },
+      { startDate: '2025-08-19', endDate: '2025-11-26' },
+    ]);
+    expect((await services.pressureHistory.readSeries(request)).tenths).toEqual(Array(500 * 24).fill(10130));
+  });
+});
+
+describe('startEntryBackfill', () => {
+  it('fills in the pressure once the server is ready, and again after the cell is edited', async () => {
+    isServerReady = false;
+    onTestFinished(startEntryBackfill(services));
+    const fields = { face: 2, loggedFor: device.now, createdAt: device.now, timeZone: 'UTC', cell: TOKYO };
+    const id = await services.diary.createEntry(createEntryFields(fields));
+    const getTenths = () => getEntryPressureTenths(listEntries()[0]);
+    await expect.poll(() => requests.length, POLL_OPTIONS).toBe(1);
+    expect(getTenths()).toBeNull();
+
+    isServerReady = true;
+    services.queryClient.setQueryData(getForecastQueryKey(TOKYO), {});
+    await expect.poll(getTenths, POLL_OPTIONS).toBe(10130);
+
+    await services.diary.updateEntries([id], () => ({ cell: DENVER }));
+    await expect.poll(getTenths, POLL_OPTIONS).toBe(8350);
+  });
+});
