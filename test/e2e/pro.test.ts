@@ -93,7 +93,7 @@ it('explains each unsuccessful purchase, and delivers an unverified one at the n
   ]) {
     await page.getByRole('button', { name }).click();
     await expect(page.getByText(expectedText)).toBeVisible();
-    await page.getByRole('button', { name: 'Done' }).click();
+    await page.getByTestId('legal-document-close').click();
   }
   await setOutcome('cancelled');
   await page.getByRole('button', { name: 'Try again' }).click();

@@ -40,6 +40,7 @@ function createLibrary(product, overrides = {}) {
     fetchProducts: async ({ skus }) => (skus.includes(PRODUCT_IDS.yearly) ? [product] : []),
     purchaseUpdatedListener: createSubscriber('purchase'),
     purchaseErrorListener: createSubscriber('error'),
+    getAvailablePurchases: async () => [],
     requestPurchase: vi.fn(),
     finishTransaction: vi.fn(),
     ...overrides,
@@ -95,6 +96,13 @@ describe('createIapBilling', () => {
     expect(await billing.purchasePlan('yearly', 'account-id').catch(() => ({ status: 'rejected' }))).toEqual({
       status: expected,
     });
+  });
+
+  it('does not sell a plan while the store account has the other one', async () => {
+    const getAvailablePurchases = async () => [{ ...PURCHASE, productId: PRODUCT_IDS.weekly }];
+    const { billing, iap } = createLibrary(PLAY_PRODUCT, { getAvailablePurchases });
+    expect(await billing.purchasePlan('yearly', 'account-id')).toEqual({ status: 'alreadyOwned' });
+    expect(iap.requestPurchase).not.toHaveBeenCalled();
   });
 
   it('lists only paid and unacknowledged Play purchases as unfinished', async () => {

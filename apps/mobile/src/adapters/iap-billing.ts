@@ -80,6 +80,9 @@ export function createIapBilling(iap: typeof Iap, store: Store): Omit<Billing, '
     },
     async purchasePlan(planId, accountId) {
       await openConnection();
+      // Play would sell the second plan beside the first, and charge for both.
+      const existing = (await iap.getAvailablePurchases()).find(({ productId }) => isProProduct(productId));
+      if (existing !== undefined) return { status: existing.purchaseState === 'pending' ? 'pending' : 'alreadyOwned' };
       const offer = await fetchOffer(planId);
       if (offer === null) throw new Error(`${store} has no offer for planId "${planId}"`);
       return requestSubscription(PRODUCT_IDS[planId], accountId, offer);

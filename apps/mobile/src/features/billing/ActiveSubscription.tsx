@@ -1,16 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/context';
 import { Banner, Button, ListRow, ListSection, useToast } from '../../ui';
-import { PaywallLayout } from './PaywallLayout';
+import { ClosableScreen } from './ClosableScreen';
+import { LegalLinks } from './LegalLinks';
 import { ProFeatureList } from './ProFeatureList';
 
-export function ActiveSubscription({ status }: { status: string }): ReactNode {
+export function ActiveSubscription({ status, onClose }: { status: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { billing } = useServices().adapters;
-  const navigation = useRootNavigation();
   const showToast = useToast();
   const store = t(`billing.stores.${billing.store}`);
 
@@ -19,7 +18,12 @@ export function ActiveSubscription({ status }: { status: string }): ReactNode {
   }
 
   return (
-    <PaywallLayout footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
+    <ClosableScreen
+      title={t('billing.title')}
+      testID="paywall"
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
       <Banner role="status" tone="accent" icon={CircleCheck} title={t('billing.activeTitle')} message={status} />
       <ProFeatureList />
       <ListSection footer={t('billing.manage.footer')}>
@@ -29,6 +33,7 @@ export function ActiveSubscription({ status }: { status: string }): ReactNode {
           onPress={openManagement}
         />
       </ListSection>
-    </PaywallLayout>
+      <LegalLinks />
+    </ClosableScreen>
   );
 }

@@ -1,7 +1,8 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Dialog, Text, WrapRow } from '../../ui';
+import { Modal, StyleSheet } from 'react-native';
+import { Button, Card, Text, WrapRow } from '../../ui';
+import { ClosableScreen } from './ClosableScreen';
 
 const DOCUMENT_NAMES = ['terms', 'privacy'] as const;
 
@@ -23,19 +24,20 @@ export function LegalLinks(): ReactNode {
         <Button key={name} variant="plain" label={t(`billing.legal.${name}.title`)} onPress={() => setOpenName(name)} />
       ))}
       {openName && (
-        <Dialog title={t(`billing.legal.${openName}.title`)} onClose={closeDocument}>
-          {Object.values(sectionsByDocument[openName]).map(({ title, message }) => (
-            <Fragment key={title}>
-              <Text role="heading" variant="label">
-                {title}
-              </Text>
-              <Text variant="footnote" color="secondaryText">
-                {message}
-              </Text>
-            </Fragment>
-          ))}
-          <Button variant="secondary" label={t('common.done')} onPress={closeDocument} />
-        </Dialog>
+        <Modal
+          statusBarTranslucent
+          navigationBarTranslucent
+          aria-label={t(`billing.legal.${openName}.title`)}
+          onRequestClose={closeDocument}
+        >
+          <ClosableScreen title={t(`billing.legal.${openName}.title`)} testID="legal-document" onClose={closeDocument}>
+            {Object.values(sectionsByDocument[openName]).map(({ title, message }) => (
+              <Card key={title} title={title}>
+                <Text color="secondaryText">{message}</Text>
+              </Card>
+            ))}
+          </ClosableScreen>
+        </Modal>
       )}
     </WrapRow>
   );

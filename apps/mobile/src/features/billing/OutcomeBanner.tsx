@@ -3,9 +3,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView, useWindowDimensions } from 'react-native';
 import { Banner } from '../../ui';
 import type { BillingOutcome } from './purchases';
+
+/** At large text sizes the message scrolls, so that the buttons below it stay on the screen. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.25;
 
 const APPEARANCES = {
   pending: { tone: 'accent', icon: Hourglass },
@@ -19,7 +22,12 @@ const APPEARANCES = {
 
 export function OutcomeBanner({ outcome }: { outcome: Exclude<BillingOutcome, 'activated'> }): ReactNode {
   const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   const message = t(`billing.outcomes.${outcome}`);
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
-  return <Banner role="status" testID="paywall-outcome" {...APPEARANCES[outcome]} message={message} />;
+  return (
+    <ScrollView tabIndex={0} style={{ maxHeight }}>
+      <Banner role="status" testID="paywall-outcome" {...APPEARANCES[outcome]} message={message} />
+    </ScrollView>
+  );
 }

@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
 import { ActiveSubscription } from './ActiveSubscription';
 import { SubscriptionOffer } from './SubscriptionOffer';
 import { useSubscriptionStatus } from './use-subscription-status';
 
-export function PaywallScreen(): ReactNode {
+export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const status = useSubscriptionStatus();
-  return status === null ? <SubscriptionOffer /> : <ActiveSubscription status={status} />;
+  const closePaywall = (): void => navigation.goBack();
+  return status === null ? (
+    <SubscriptionOffer onClose={closePaywall} />
+  ) : (
+    <ActiveSubscription status={status} onClose={closePaywall} />
+  );
 }

@@ -5,15 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
 import { useIsOnline } from '../../services/hooks';
 import { Button, Text } from '../../ui';
+import { ClosableScreen } from './ClosableScreen';
 import { formatPlanPrice } from './format-plan-price';
+import { LegalLinks } from './LegalLinks';
 import { OutcomeBanner } from './OutcomeBanner';
-import { PaywallLayout } from './PaywallLayout';
 import { PlanPicker } from './PlanPicker';
 import { PlansPlaceholder } from './PlansPlaceholder';
 import { ProFeatureList } from './ProFeatureList';
 import { buyPlan, restoreSubscription } from './purchases';
 
-export function SubscriptionOffer(): ReactNode {
+export function SubscriptionOffer({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const isOnline = useIsOnline();
@@ -34,7 +35,10 @@ export function SubscriptionOffer(): ReactNode {
   const isAwaitingActivation = action.data === 'pending' || action.data === 'unconfirmed';
 
   return (
-    <PaywallLayout
+    <ClosableScreen
+      title={t('billing.title')}
+      testID="paywall"
+      onClose={onClose}
       footer={
         <>
           {action.data && action.data !== 'activated' && <OutcomeBanner outcome={action.data} />}
@@ -63,6 +67,9 @@ export function SubscriptionOffer(): ReactNode {
         </>
       }
     >
+      <Text variant="footnote" color="secondaryText">
+        {t('billing.introduction')}
+      </Text>
       <ProFeatureList />
       {selectedPlan ? (
         <PlanPicker
@@ -74,9 +81,7 @@ export function SubscriptionOffer(): ReactNode {
       ) : (
         <PlansPlaceholder isLoading={plansQuery.isFetching} onRetry={() => void plansQuery.refetch()} />
       )}
-      <Text variant="footnote" color="secondaryText" align="center">
-        {t('billing.alwaysFree')}
-      </Text>
-    </PaywallLayout>
+      <LegalLinks />
+    </ClosableScreen>
   );
 }

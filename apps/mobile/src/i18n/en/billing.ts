@@ -17,8 +17,7 @@ export const billing = {
     exports: 'PDF and CSV export for any period',
     widget: '24-hour graph on the wide widget',
   },
-  alwaysFree:
-    'Logging, alerts, your counts, the medication counter, warning signs and the doctor summary are always free.',
+  introduction: 'Logging, alerts, your counts and every safety feature are always free. Pro adds:',
   choosePlan: 'Choose a plan',
   plans: {
     yearly: { title: 'Yearly · {{price}}', price: '{{price}} a year' },

@@ -12,14 +12,14 @@ export const billing: Translation<typeof en.billing> = {
     awaitingRenewal: '有効です。更新を確認するにはインターネットに接続してください。',
   },
   features: {
-    forecast: '{{forecastDays}}日先の予報と、過去{{graphHistoryDays}}日のグラフ',
+    forecast: '{{forecastDays}}日予報と過去{{graphHistoryDays}}日のグラフ',
     diary: 'すべての記録と、その前後の気圧',
     review: '月のふり返りと、より詳しい集計',
-    alerts: '自分で決める通知の基準、最大{{locationCount}}地点',
+    alerts: '通知の基準を調整、最大{{locationCount}}地点',
     exports: '好きな期間をPDF・CSVで書き出し',
-    widget: '横長ウィジェットに24時間のグラフ',
+    widget: 'ウィジェットの24時間グラフ',
   },
-  alwaysFree: '記録、通知、集計、服薬日数、危険なサイン、受診用サマリーはずっと無料です。',
+  introduction: '記録、通知、集計、安全に関わる機能はずっと無料です。Proでは次の機能が加わります。',
   choosePlan: 'プランを選ぶ',
   plans: {
     yearly: { title: '年額プラン {{price}}', price: '年額{{price}}' },

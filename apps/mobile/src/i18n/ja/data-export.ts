@@ -27,7 +27,7 @@ export const dataExport: Translation<typeof en.dataExport> = {
   noEntries: 'この期間の記録はありません',
   preparing: 'ファイルを作成しています…',
   actions: { openFile: '開く', shareFile: '共有' },
-  offline: 'PDFの作成には接続が必要です。CSVは今でも書き出せます。',
+  offline: 'PDFの作成には接続が必要です。CSVはオフラインでも書き出せます。',
   consent: {
     title: 'PDFを作るために記録を送信しますか？',
     message:
