@@ -51,12 +51,14 @@ export function createFormatter(options: FormatOptions): Formatter {
   const createFormat = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
     new Intl.DateTimeFormat(`${language}-${regionCode}`, { ...options, timeZone: 'UTC' });
   const getDateFormat = memoize((style: DateStyle) => createFormat(DATE_STYLES[style]));
+  // With `hour12`, engines that predate ECMA-402 2024 show noon as "0:00 pm" in a 24-hour region.
+  const twelveHourCycle = language === 'ja' ? 'h11' : 'h12';
   const timeFormat = createFormat(
     uses24HourClock
       ? { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }
-      : { hour: 'numeric', minute: '2-digit', hour12: true },
+      : { hour: 'numeric', minute: '2-digit', hourCycle: twelveHourCycle },
   );
-  const hourFormat = uses24HourClock ? timeFormat : createFormat({ hour: 'numeric', hour12: true });
+  const hourFormat = uses24HourClock ? timeFormat : createFormat({ hour: 'numeric', hourCycle: twelveHourCycle });
   return {
     unit,
     firstDayOfWeek,
