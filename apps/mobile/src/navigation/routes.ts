@@ -1,6 +1,7 @@
 import type { Face } from '@pressure-log/core/entries';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PickedFile } from '../interfaces/file-picker';
 
 export type TabParamList = {
   /** `locationId` selects the location whose forecast is shown. */
@@ -23,7 +24,8 @@ export type RootStackParamList = {
   DoctorSummary: undefined;
   MonthlyReview: undefined;
   Export: undefined;
-  Import: undefined;
+  /** With `file` it opens on the preview of that file. */
+  Import: { file: PickedFile } | undefined;
   Backup: undefined;
   NotificationSettings: undefined;
   PeriodLog: undefined;

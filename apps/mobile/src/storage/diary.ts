@@ -1,7 +1,13 @@
 import type { Entry, EntryFields } from '@pressure-log/core/entries';
 import { compareLocations, type Location, type LocationFields } from '@pressure-log/core/locations';
 import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '@pressure-log/core/settings';
-import { areRecordsEqual, editRecord, syncRecordSchema, type SyncRecord } from '@pressure-log/core/sync';
+import {
+  areRecordsEqual,
+  editRecord,
+  syncRecordSchema,
+  type LiveRecord,
+  type SyncRecord,
+} from '@pressure-log/core/sync';
 import type { Clock } from '@pressure-log/core/time';
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -68,6 +74,13 @@ export class Diary {
     records.subscribe((changedItems) => {
       this.state.setState((state) => (changedItems === null ? EMPTY_STATE : applyChanges(state, changedItems)));
     });
+  }
+
+  /** Returns a tombstone for a deleted ID. */
+  readonly findRecord = (id: string): SyncRecord | undefined => this.records.findItem(id)?.record;
+
+  listLiveRecords(): LiveRecord[] {
+    return this.records.listItems().flatMap(({ record }) => (record.type === 'tombstone' ? [] : record));
   }
 
   /** Returns the ID of the new entry. */
