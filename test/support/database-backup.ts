@@ -16,3 +16,14 @@ export async function backUpDatabase({ database: { $client: pool } }) {
 export async function emptyDatabase({ database }) {
   await database.$client.query('delete from accounts; delete from deletion_markers; delete from email_codes');
 }
+
+/** Returns every row of every table, the job queue included, as `<table> <JSON>`. */
+export async function dumpAllRows({ database: { $client: pool } }) {
+  const { rows: tables } = await pool.query(
+    "select format('%I.%I', schemaname, tablename) as name from pg_tables where schemaname not in ('pg_catalog', 'information_schema')",
+  );
+  const queries = tables.map(
+    ({ name }) => `select '${name} ' || to_jsonb(whole_row)::text as text from ${name} whole_row`,
+  );
+  return (await pool.query(`${queries.join(' union all ')} order by text`)).rows.map(({ text }) => text);
+}

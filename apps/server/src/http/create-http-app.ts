@@ -32,6 +32,18 @@ class RequestLogController extends LogController {
   }
 }
 
+/** Otherwise a keep-alive connection that was busy at shutdown delays the exit until its idle timeout. */
+function closeConnectionsOnShutdown(app: HttpApp): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+}
+
 export async function createHttpApp({
   authenticateRequest,
   config,
@@ -51,6 +63,7 @@ export async function createHttpApp({
   app.setErrorHandler(handleError);
   app.decorateRequest('accountId', '');
   app.decorateRequest('sessionId', '');
+  closeConnectionsOnShutdown(app);
   await app.register(helmet);
   // Keeps tokens and entries out of the phone's HTTP cache. A cacheable route replaces the header.
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
