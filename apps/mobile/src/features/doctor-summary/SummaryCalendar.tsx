@@ -4,7 +4,7 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
-import { CalendarGrid, CalendarLegend, Card, spacing, Text, useTheme } from '../../ui';
+import { CalendarGrid, CalendarLegend, Card, spacing, Text, useTheme, type ColorName } from '../../ui';
 import type { SummaryContent } from './summary-content';
 
 const MARK_SIZE = 7;
@@ -14,10 +14,14 @@ export function SummaryCalendar({ content }: { content: SummaryContent }): React
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
-  const unwellStyle = { backgroundColor: colors.accentFill, borderColor: colors.accent };
+  const unwellStyle = { backgroundColor: colors.secondaryText };
   const loggedStyle = { backgroundColor: colors.fill };
-  const headacheMark = <View style={[styles.headacheMark, { backgroundColor: colors.text }]} />;
-  const medicationMark = <View style={[styles.medicationMark, { borderColor: colors.text }]} />;
+  const renderHeadacheMark = (color: ColorName): ReactNode => (
+    <View style={[styles.headacheMark, { backgroundColor: colors[color] }]} />
+  );
+  const renderMedicationMark = (color: ColorName): ReactNode => (
+    <View style={[styles.medicationMark, { borderColor: colors[color] }]} />
+  );
 
   function getDayAppearance(day: LoggedDay | undefined): { state: string; style?: ViewStyle } {
     if (day === undefined) return { state: t('doctorSummary.noLog') };
@@ -27,6 +31,7 @@ export function SummaryCalendar({ content }: { content: SummaryContent }): React
   function renderDay(date: LocalDate): ReactNode {
     const day = daysByDate.get(date);
     const { state, style } = getDayAppearance(day);
+    const color = day?.isUnwell ? 'surface' : 'text';
     const labelParts = [
       formatDate(date, 'weekdayMonthDay'),
       state,
@@ -38,14 +43,14 @@ export function SummaryCalendar({ content }: { content: SummaryContent }): React
         accessible
         role="img"
         aria-label={labelParts.filter(Boolean).join(t('common.listSeparator'))}
-        style={[styles.box, styles.day, style]}
+        style={[styles.day, style]}
       >
-        <Text variant="caption" color={day?.isUnwell ? 'text' : 'secondaryText'}>
+        <Text variant="caption" color={color}>
           {getDayOfMonth(date)}
         </Text>
         <View style={styles.marks}>
-          {day?.hasHeadache && headacheMark}
-          {day?.hasAcuteMedication && medicationMark}
+          {day?.hasHeadache && renderHeadacheMark(color)}
+          {day?.hasAcuteMedication && renderMedicationMark(color)}
         </View>
       </View>
     );
@@ -55,10 +60,10 @@ export function SummaryCalendar({ content }: { content: SummaryContent }): React
     <Card title={labels.calendar}>
       <CalendarLegend
         items={[
-          { label: marks.unwell, mark: <View style={[styles.box, styles.swatch, unwellStyle]} /> },
-          { label: marks.logged, mark: <View style={[styles.box, styles.swatch, loggedStyle]} /> },
-          { label: marks.headache, mark: headacheMark },
-          { label: marks.medication, mark: medicationMark },
+          { label: marks.unwell, mark: <View style={[styles.swatch, unwellStyle]} /> },
+          { label: marks.logged, mark: <View style={[styles.swatch, loggedStyle]} /> },
+          { label: marks.headache, mark: renderHeadacheMark('text') },
+          { label: marks.medication, mark: renderMedicationMark('text') },
         ]}
       />
       {blocks.map((block) => (
@@ -72,8 +77,7 @@ export function SummaryCalendar({ content }: { content: SummaryContent }): React
 }
 
 const styles = StyleSheet.create({
-  box: { borderWidth: 2, borderColor: 'transparent', borderRadius: spacing.sm },
-  day: { alignItems: 'center', paddingTop: 2, paddingBottom: spacing.xs },
+  day: { alignItems: 'center', paddingTop: spacing.xs, paddingBottom: 6, borderRadius: spacing.sm },
   swatch: { width: spacing.lg, height: spacing.lg, borderRadius: spacing.xs },
   marks: { flexDirection: 'row', gap: 3, height: MARK_SIZE },
   headacheMark: { width: MARK_SIZE, height: MARK_SIZE, borderRadius: MARK_SIZE },

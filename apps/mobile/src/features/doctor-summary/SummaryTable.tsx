@@ -56,9 +56,9 @@ export function SummaryTable({ content: { labels, blocks, sections } }: { conten
         <Text role="heading" variant="label" style={labelStyle}>
           {labels.daysPerBlock}
         </Text>
-        {blocks.map(({ label }) => (
-          <Text key={label} variant="caption" color="secondaryText" align="center" style={styles.cell}>
-            {label}
+        {blocks.map(({ stackedLabel }) => (
+          <Text key={stackedLabel} variant="caption" color="secondaryText" align="center" style={styles.cell}>
+            {stackedLabel}
           </Text>
         ))}
       </View>

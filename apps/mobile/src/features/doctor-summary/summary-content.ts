@@ -18,7 +18,7 @@ export interface SummaryContent {
   period: string;
   headline: string;
   medicationNotices: string[];
-  blocks: (DateRange & { label: string })[];
+  blocks: (DateRange & { label: string; stackedLabel: string })[];
   sections: TableSection[];
   tableNotes: string[];
   daysByDate: ReadonlyMap<LocalDate, LoggedDay>;
@@ -37,27 +37,29 @@ interface ContentSources {
 export function createSummaryContent({ summary, counts, t, formatter }: ContentSources): SummaryContent {
   const { total, blocks, medicationUse } = summary;
   const latestBlock = blocks.at(-1)!;
-  const formatRange = ({ startDate, endDate }: DateRange, style: 'date' | 'monthDay'): string => {
-    const [start, end] = [startDate, endDate].map((date) =>
-      formatter.formatDate(date, style).replaceAll(' ', '\u00A0'),
-    );
-    return t('doctorSummary.dateRange', { start, end });
-  };
+  const formatDates = (
+    { startDate, endDate }: DateRange,
+    style: 'date' | 'monthDay',
+  ): Record<'start' | 'end', string> => ({
+    start: formatter.formatDate(startDate, style),
+    end: formatter.formatDate(endDate, style),
+  });
   const definition = t('report.counts.definition', { threshold: formatter.formatPressure(DROP_DAY_THRESHOLD_TENTHS) });
   return {
     labels: t('doctorSummary.labels', { returnObjects: true }),
     marks: t('doctorSummary.marks', { returnObjects: true }),
-    period: formatRange(total, 'date'),
+    period: t('doctorSummary.dateRange', formatDates(total, 'date')),
     headline: t('doctorSummary.headline', {
       unwellDays: t('report.dayCount', { count: latestBlock.unwellDayCount }),
       headacheDays: t('report.dayCount', { count: latestBlock.headacheDayCount }),
       medicationDays: t('report.dayCount', { count: latestBlock.acuteMedicationDayCount }),
     }),
     medicationNotices: describeMedicationUse(medicationUse, t),
-    blocks: blocks.map(({ startDate, endDate }) => ({
-      startDate,
-      endDate,
-      label: formatRange({ startDate, endDate }, 'monthDay'),
+    blocks: blocks.map((block) => ({
+      startDate: block.startDate,
+      endDate: block.endDate,
+      label: t('doctorSummary.dateRange', formatDates(block, 'monthDay')),
+      stackedLabel: t('doctorSummary.stackedDateRange', formatDates(block, 'monthDay')),
     })),
     sections: createTableSections(summary, t),
     tableNotes: listTableNotes(total, t),

@@ -32,7 +32,8 @@ export function HealthMetrics({ healthData, review }: ComparisonProps): ReactNod
     const { unwellDays, otherDays } = compareDailyValues(values, review.month);
     const renderMean = (kind: string, { mean, dayCount }: DailyMean): ReactNode => (
       <Statistic
-        label={t('monthlyReview.health.meanLabel', { kind, dayCount })}
+        label={kind}
+        note={mean === null ? undefined : t('monthlyReview.health.average', { count: dayCount })}
         value={mean === null ? t('monthlyReview.health.noValue') : formatValue(Math.round(mean))}
       />
     );

@@ -1,6 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { MIN_LAPSE_DAYS, type ClassifiedDay } from '@pressure-log/core/counts';
-import { DROP_DAY_THRESHOLD_TENTHS } from '@pressure-log/core/pressure';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useMemo, type ReactNode } from 'react';
@@ -9,10 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
 import type { ScreenProps } from '../../navigation/routes';
 import { Badge, EmptyState, Screen, spacing, Text, useTheme } from '../../ui';
+import { CountsDefinition } from './CountsDefinition';
 import { PressureStatus } from './PressureStatus';
 import { useCounts } from './use-counts';
 
-const ESTIMATED_ROW_HEIGHT = 88;
+const ESTIMATED_ROW_HEIGHT = 70;
 
 interface DayRowProps {
   day: ClassifiedDay;
@@ -21,7 +21,6 @@ interface DayRowProps {
 
 export function CountDaysScreen({ route }: ScreenProps<'CountDays'>): ReactNode {
   const { t } = useTranslation();
-  const { formatPressure } = useFormatter();
   const { status, windowDays, countedDays } = useCounts(route.params.maxDayCount);
   const rows = useMemo(() => {
     const countedDaySet = new Set(countedDays);
@@ -48,9 +47,9 @@ export function CountDaysScreen({ route }: ScreenProps<'CountDays'>): ReactNode 
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
         recycleItems
         ListHeaderComponent={
-          <Text variant="footnote" color="secondaryText" style={styles.definition}>
-            {t('report.counts.definition', { threshold: formatPressure(DROP_DAY_THRESHOLD_TENTHS) })}
-          </Text>
+          <View style={styles.definition}>
+            <CountsDefinition />
+          </View>
         }
       />
     </Screen>

@@ -9,7 +9,12 @@ import { PressureStatus } from './PressureStatus';
 import { describeCounts } from './report-text';
 import type { Counts } from './use-counts';
 
-export function CountsCard({ counts, ...cardProps }: ComponentProps<typeof Card> & { counts: Counts }): ReactNode {
+/** `children` appear below the notes. */
+export function CountsCard({
+  counts,
+  children,
+  ...cardProps
+}: ComponentProps<typeof Card> & { counts: Counts }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { status, comparison, maxDayCount, windowDays } = counts;
@@ -41,15 +46,14 @@ export function CountsCard({ counts, ...cardProps }: ComponentProps<typeof Card>
           </>
         )}
         <PressureStatus status={status} />
-        {notes.length > 0 && (
-          <View style={styles.notes}>
-            {notes.map((note) => (
-              <Text key={note} variant="footnote" color="secondaryText">
-                {note}
-              </Text>
-            ))}
-          </View>
-        )}
+        <View style={styles.notes}>
+          {notes.map((note) => (
+            <Text key={note} variant="footnote" color="secondaryText">
+              {note}
+            </Text>
+          ))}
+          {children}
+        </View>
         {hasDays && <Button variant="secondary" label={t('report.counts.seeDays')} onPress={openDays} />}
       </Card>
     </Pressable>

@@ -47,7 +47,7 @@ export function DetailedCountCards({ days }: { days: readonly ClassifiedDay[] })
       label={label}
       value={unwellCount}
       maxValue={dayCount}
-      valueText={t('report.counts.unwellOn', { unwellCount, dayCount })}
+      valueText={dayCount === 0 ? t('report.details.noDays') : t('report.counts.unwellOn', { unwellCount, dayCount })}
       color={color}
     />
   );

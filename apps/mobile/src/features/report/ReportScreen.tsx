@@ -7,6 +7,7 @@ import { ListSection, ProPrompt, TabScreen } from '../../ui';
 import { AlertsCard } from '../alerts';
 import { ImportFileRow } from '../imports';
 import { CountsCard } from './CountsCard';
+import { CountsDefinition } from './CountsDefinition';
 import { MedicationCard } from './MedicationCard';
 import { DetailedCountCards, YearlyCountsCard } from './ProCounts';
 import { ReportLinks } from './ReportLinks';
@@ -28,7 +29,9 @@ export function ReportScreen(): ReactNode {
 
   return (
     <TabScreen title={t('report.title')}>
-      <CountsCard testID="counts-card" icon={ChartColumn} title={t('report.counts.title')} counts={counts} />
+      <CountsCard testID="counts-card" icon={ChartColumn} title={t('report.counts.title')} counts={counts}>
+        <CountsDefinition />
+      </CountsCard>
       {isImportProminent && importSection}
       <MedicationCard />
       <ReportLinks />

@@ -28,7 +28,7 @@ export function describeCounts(counts: Counts, t: TFunction): CountsDescription 
 
 function getHeadline({ status, comparison: { result, entryCount } }: Counts, t: TFunction): string {
   if (result !== null) return t(`report.counts.verdict.${result.verdict}`);
-  if (status !== 'ready' && entryCount >= MIN_ENTRY_COUNT) return t(`report.counts.${status}`);
+  if (status !== 'ready' && entryCount >= MIN_ENTRY_COUNT) return t('report.counts.notDownloaded');
   return t('report.counts.needsMore', { minLogs: MIN_ENTRY_COUNT, minDays: MIN_DAYS_PER_KIND, entryCount });
 }
 

@@ -58,6 +58,7 @@ export const report = {
     swingTitle: 'By 24-hour swing',
     riseDays: 'Rise days',
     nonRiseDays: 'Days without a rise',
+    noDays: 'No such days yet',
     under: 'Under {{max}}',
     between: '{{min}}–{{max}}',
     atLeast: '{{min}} or more',
@@ -79,10 +80,10 @@ export const report = {
     limitMet: '{{group}}: {{dayCount}} days in the last 30. The limit is {{limitDays}}.',
     sustained:
       '{{group}}: {{dayCount}} days in the last 30. Use at or above the limit of {{limitDays}} has been sustained over three months.',
-    advice: 'Frequent use can itself bring on headaches. Talk to a doctor before you change anything.',
+    advice: 'Talk to a doctor about this before you change how you take it.',
     combinedUse: 'Painkillers and triptans or similar medicines together cover {{dayCount}} of the last 30 days.',
     combinedAdvice: 'That is worth mentioning to a doctor.',
-    note: '“Similar” means combination painkillers, opioids and ergots. Preventives and other medicines are not counted.',
+    note: 'From the limit on, medicine can itself bring on headaches. “Similar” means combination painkillers, opioids and ergots. Preventives are not counted.',
   },
   links: {
     doctorSummary: 'Your last 90 days on one page',

@@ -40,8 +40,8 @@ export const monthlyReview: Translation<typeof en.monthlyReview> = {
     milliseconds: '{{value}}ミリ秒',
     beatsPerMinute: '{{value}}拍/分',
     noValue: 'データなし',
-    meanLabel: '{{kind}}（{{dayCount}}日）',
-    note: '数値は平均です。ヘルスケアデータはこの端末で読み取るだけで、保存も送信もしません。',
+    average_other: '{{count}}日間の平均',
+    note: 'ヘルスケアデータはこの端末で読み取るだけで、保存も送信もしません。',
     headacheTitle: '頭痛と気圧',
     headacheOn: '{{dayCount}}日中{{headacheCount}}日に頭痛',
     headacheSources:

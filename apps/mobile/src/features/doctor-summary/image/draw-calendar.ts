@@ -2,6 +2,7 @@ import { DAYS_PER_WEEK, getDayOfMonth, isDateInRange, listCalendarWeeks } from '
 import type { LocalDate } from '@pressure-log/core/time';
 import type { SkPoint } from '@shopify/react-native-skia';
 import type { Formatter } from '../../../i18n/formatter';
+import type { ColorName } from '../../../ui';
 import type { SummaryContent } from '../summary-content';
 import { CONTENT_WIDTH, type BoxOptions, type PagePainter } from './page-painter';
 
@@ -12,18 +13,21 @@ const LABEL_HEIGHT = 28;
 
 type MarkName = keyof SummaryContent['marks'];
 
-/** The marks differ in shape, so that they survive a black-and-white print. */
+/** The marks differ in shape or lightness, so that they survive a black-and-white print. */
 const MARKS: Record<MarkName, BoxOptions & { width: number; height: number }> = {
-  unwell: { width: 20, height: 20, cornerRadius: 6, fillColor: 'accentFill', borderColor: 'accent' },
+  unwell: { width: 20, height: 20, cornerRadius: 6, fillColor: 'secondaryText' },
   logged: { width: 20, height: 20, cornerRadius: 6, fillColor: 'fill' },
   headache: { width: 10, height: 10, cornerRadius: 5, fillColor: 'text' },
   medication: { width: 16, height: 8, cornerRadius: 4, borderColor: 'text' },
 };
 
 /** @param position The middle of the left edge of the mark. */
-function drawMark(page: PagePainter, name: MarkName, position: SkPoint): void {
-  const mark = MARKS[name];
-  page.drawBox({ ...mark, x: position.x, y: position.y - mark.height / 2 }, mark);
+function drawMark(page: PagePainter, name: MarkName, position: SkPoint, color?: ColorName): void {
+  const { width, height, cornerRadius, fillColor, borderColor } = MARKS[name];
+  page.drawBox(
+    { x: position.x, y: position.y - height / 2, width, height },
+    { cornerRadius, fillColor: fillColor && (color ?? fillColor), borderColor: borderColor && (color ?? borderColor) },
+  );
 }
 
 function drawLegend(page: PagePainter, { labels, marks }: SummaryContent): void {
@@ -41,16 +45,18 @@ export function drawCalendar(page: PagePainter, content: SummaryContent, formatt
   function drawDay(date: LocalDate, { x, y }: SkPoint): void {
     const day = content.daysByDate.get(date);
     if (day) page.drawBox({ x, y, ...CELL }, MARKS[day.isUnwell ? 'unwell' : 'logged']);
+    const color = day?.isUnwell ? 'surface' : 'text';
     page.drawText(String(getDayOfMonth(date)), {
       x,
       y: y + 2,
       width: CELL.width,
       align: 'Center',
       fontSize: 17,
-      ...(day?.isUnwell ? { isBold: true } : { color: 'secondaryText' }),
+      isBold: day?.isUnwell,
+      color,
     });
-    if (day?.hasHeadache) drawMark(page, 'headache', { x: x + 6, y: y + 32 });
-    if (day?.hasAcuteMedication) drawMark(page, 'medication', { x: x + 21, y: y + 32 });
+    if (day?.hasHeadache) drawMark(page, 'headache', { x: x + 6, y: y + 32 }, color);
+    if (day?.hasAcuteMedication) drawMark(page, 'medication', { x: x + 21, y: y + 32 }, color);
   }
 
   drawLegend(page, content);
