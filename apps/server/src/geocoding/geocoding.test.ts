@@ -26,6 +26,7 @@ describe('GET /geocoding/search', () => {
   it.each([
     { query: '東京', expected: { name: 'Tokyo' } },
     { query: 'München', expected: { name: 'Munich' } },
+    { query: 'münch', expected: { name: 'Munich' } },
     { query: 'sao paulo', expected: { name: 'São Paulo', country: 'Brazil' } },
     { query: 'Москва', expected: { name: 'Moscow', country: 'Russia' } },
     { query: 'tromso', expected: { name: 'Tromsø' } },
@@ -48,6 +49,12 @@ describe('GET /geocoding/search', () => {
     { query: 'デンバー', expected: { name: 'デンバー', country: 'アメリカ合衆国' } },
   ])('answers "$query" in Japanese', async ({ query, expected }) => {
     expect((await searchLocations(query, 'ja'))[0]).toMatchObject(expected);
+  });
+
+  it('ranks main names above transliterations for a short prefix', async () => {
+    const names = (await searchLocations('den')).map(({ name }) => name);
+    expect(names).toContain('Denton');
+    expect(names).not.toContain('Dongguan');
   });
 
   it('prefers the cities of the given country', async () => {

@@ -5,6 +5,7 @@ import { getCountryName, getRegionName } from './display-names';
 const MAX_MATCH_COUNT = 12;
 /** Places whose population is recorded as 0 still rank by how well they match. */
 const MIN_POPULATION = 500;
+const MAX_SHORT_PREFIX_LENGTH = 3;
 const PREFERRED_COUNTRY_WEIGHT = 8;
 const COUNTRY_ABBREVIATIONS: Partial<Record<string, string>> = { US: 'usa', GB: 'uk', AE: 'uae' };
 
@@ -42,7 +43,9 @@ function getMatchWeight(names: string, prefix: string): number {
   if (!names.includes(`,${prefix}`)) return 0;
   if (names.startsWith(`,${prefix},`)) return 1000;
   if (names.startsWith(`,${prefix}`)) return 50;
-  return names.includes(`,${prefix},`) ? 30 : 1;
+  if (names.includes(`,${prefix},`)) return 30;
+  // A large city has so many transliterations that a short prefix matches one by chance.
+  return prefix.length > MAX_SHORT_PREFIX_LENGTH ? 1 : 0.001;
 }
 
 function getCityWeight({ population, countryCode }: City, preferredCountryCode: string | undefined): number {

@@ -1,6 +1,7 @@
 import {
   CHANGE_WINDOW_HOURS,
   findDrops,
+  findLargestDrop,
   getPressureTenths,
   subtractPressure,
   type AlertRule,
@@ -51,4 +52,16 @@ export function findDropOutlook(series: PressureSeries, forecastRange: HourRange
     dailyDip: isDailyDip ? unfilteredDrop : null,
     coveredHourCount: coveredHourCount >= CHANGE_WINDOW_HOURS ? coveredHourCount : null,
   };
+}
+
+/** Returns the largest drop whose six hours ended after `startHour` and no later than `endHour`. */
+export function findEndedDrop(
+  series: PressureSeries,
+  { startHour, endHour }: HourRange,
+  rule: AlertRule,
+): PressureDrop | null {
+  const offsetHours = CHANGE_WINDOW_HOURS - 1;
+  return findLargestDrop(
+    findDrops(series, { startHour: startHour - offsetHours, endHour: endHour - offsetHours }, rule),
+  );
 }

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findDropOutlook, findPressureTrend, findSeaLevelTenths } from '.';
+import { findDropOutlook, findEndedDrop, findPressureTrend, findSeaLevelTenths } from '.';
 
 const NOW_HOUR = 40 * 24;
 const FORECAST_RANGE = { startHour: NOW_HOUR, endHour: NOW_HOUR + 48 };
@@ -58,6 +58,19 @@ describe('findDropOutlook', () => {
   ])('covers $expected hours if hour $missingHour is missing', ({ missingHour, expected }) => {
     const series = createSeries((hour) => (hour === missingHour ? null : 0));
     expect(findDropOutlook(series, FORECAST_RANGE, RULE)).toMatchObject({ nextDrop: null, coveredHourCount: expected });
+  });
+});
+
+describe('findEndedDrop', () => {
+  it.each([
+    { startHour: -5, expected: undefined },
+    { startHour: -6, expected: 60 },
+    { startHour: -17, expected: 60 },
+    { startHour: -18, expected: undefined },
+  ])('returns $expected for the last 12 hours and a drop from hour $startHour', ({ startHour, expected }) => {
+    const series = createSeries((hour) => getFrontDecrease(hour, startHour));
+    const range = { startHour: NOW_HOUR - 12, endHour: NOW_HOUR };
+    expect(findEndedDrop(series, range, { ...RULE, thresholdTenths: 60 })?.dropTenths).toBe(expected);
   });
 });
 

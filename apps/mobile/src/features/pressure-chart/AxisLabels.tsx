@@ -35,7 +35,7 @@ export const AxisLabels = memo(function AxisLabels({ plot }: { plot: Plot }): Re
   const formatter = useFormatter();
   const { fontScale, height } = plot;
   const timeLabelWidth = TIME_LABEL_WIDTH * fontScale + spacing.sm;
-  const gutterStyle = { left: -PRESSURE_LABEL_WIDTH * fontScale, width: PRESSURE_LABEL_WIDTH * fontScale };
+  const gutterStyle = { left: -PRESSURE_LABEL_WIDTH * fontScale };
   const halfLineHeight = (typography.caption.lineHeight * fontScale) / 2;
   return (
     <View aria-hidden style={styles.overlay}>

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useNow } from '../../services/hooks';
 import { radius, spacing, Text, useTheme, type ColorName } from '../../ui';
-import { ChartLabel, LABEL_ROW_HEIGHT } from './AxisLabels';
+import { ChartLabel, LABEL_ROW_HEIGHT, PRESSURE_LABEL_WIDTH } from './AxisLabels';
 import { interpolateTenths } from './markers';
 import { TIME_LABEL_WIDTH, type Plot } from './plot';
 
@@ -49,11 +49,12 @@ export function ScrubCursor({ plot, hour }: { plot: Plot; hour: number }): React
   const { date, time } = toLocalDateTime(hour * HOUR_MS, plot.timeZone);
   const tenths = getPressureTenths(plot.series, hour);
   const x = plot.getX(hour);
+  const gutterWidth = PRESSURE_LABEL_WIDTH * plot.fontScale;
   return (
     <View style={styles.overlay}>
       <CursorLine plot={plot} hour={hour} color="accent" />
-      <View style={[styles.readoutRow, { bottom: plot.height, backgroundColor: colors.surface }]}>
-        <View style={{ flexGrow: x }} />
+      <View style={[styles.readoutRow, { left: -gutterWidth, bottom: plot.height, backgroundColor: colors.surface }]}>
+        <View style={{ flexGrow: gutterWidth + x }} />
         <View testID="chart-readout" style={[styles.readout, { backgroundColor: colors.accentFill }]}>
           <Text variant="label">{tenths === null ? t('graph.noValue') : formatPressure(tenths)}</Text>
           <Text variant="caption">
@@ -77,7 +78,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.round,
   },
-  readoutRow: { position: 'absolute', left: -spacing.md, right: -spacing.md, flexDirection: 'row' },
+  readoutRow: { position: 'absolute', right: -spacing.sm, flexDirection: 'row' },
   readout: {
     flexShrink: 1,
     flexDirection: 'row',

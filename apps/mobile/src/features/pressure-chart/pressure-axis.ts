@@ -1,5 +1,5 @@
 import { getChartRange, type PressureRange } from '@pressure-log/core/outlook';
-import { convertPressure, type PressureSeries, type PressureUnit } from '@pressure-log/core/pressure';
+import { convertPressure, type PressureUnit } from '@pressure-log/core/pressure';
 import range from 'lodash/range';
 
 /** In the display unit. */

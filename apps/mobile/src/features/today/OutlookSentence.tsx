@@ -1,6 +1,6 @@
-import { findDropOutlook } from '@pressure-log/core/outlook';
+import { findDropOutlook, findEndedDrop } from '@pressure-log/core/outlook';
 import type { AlertRule } from '@pressure-log/core/pressure';
-import { getUtcOffsetMinutes, HOURS_PER_DAY, toEpochHour, toLocalDateTime } from '@pressure-log/core/time';
+import { getDayHours, getUtcOffsetMinutes, HOURS_PER_DAY, toEpochHour, toLocalDateTime } from '@pressure-log/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +8,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useNow, useTier, useTimeZone } from '../../services/hooks';
 import { spacing, Text } from '../../ui';
 import { useIsForecastStale, type Forecast } from '../../weather/forecast';
-import { describeDailyDip, describeNextDrop } from './describe-outlook';
+import { describeOutlook } from './describe-outlook';
 
 interface OutlookSentenceProps {
   forecast: Forecast;
@@ -25,17 +25,18 @@ export function OutlookSentence({ forecast, rule, timeZone }: OutlookSentencePro
   const startHour = toEpochHour(now);
   const endHour = startHour + useTier().forecastDays * HOURS_PER_DAY;
   const outlook = findDropOutlook(forecast.series, { startHour, endHour }, rule);
-  const context = { t, formatter, now, timeZone };
   const { date, time } = toLocalDateTime(now, timeZone);
-  const notes = [
-    describeDailyDip(outlook, context),
-    isInOtherZone &&
+  const endedDrop = findEndedDrop(forecast.series, { ...getDayHours(date, timeZone), endHour: startHour }, rule);
+  const { headline, notes } = describeOutlook({ ...outlook, endedDrop }, { t, formatter, now, timeZone });
+  if (isInOtherZone) {
+    notes.push(
       t('today.localTime', { weekday: formatter.formatDate(date, 'weekday'), time: formatter.formatTime(time) }),
-  ].filter(Boolean);
+    );
+  }
   return (
     <View testID="outlook" style={styles.container}>
       <Text role="heading" variant="title" color={isStale ? 'secondaryText' : 'text'}>
-        {describeNextDrop(outlook, context)}
+        {headline}
       </Text>
       {notes.length > 0 && (
         <Text variant="footnote" color="secondaryText">

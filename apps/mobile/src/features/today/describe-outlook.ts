@@ -7,6 +7,11 @@ import type { Formatter } from '../../i18n/formatter';
 const MAX_DAYS_NAMED_BY_WEEKDAY = 6;
 const MAX_SPAN_IN_HOURS = 48;
 
+interface DayOutlook extends DropOutlook {
+  /** The largest drop that ended earlier today. */
+  endedDrop: PressureDrop | null;
+}
+
 interface OutlookContext {
   t: TFunction;
   formatter: Formatter;
@@ -37,23 +42,35 @@ function describeDrop(
   };
 }
 
-export function describeNextDrop(
-  { nextDrop, dailyDip, coveredHourCount }: DropOutlook,
-  context: OutlookContext,
-): string {
-  const { t, now } = context;
-  if (nextDrop !== null) {
-    const hasBegun = nextDrop.steepestHour * HOUR_MS <= now;
-    return t(hasBegun ? 'today.outlook.ongoingDrop' : 'today.outlook.drop', describeDrop(nextDrop, context));
-  }
+function describeEndedDrop(drop: PressureDrop, context: OutlookContext): string {
+  const { t, now, timeZone } = context;
+  const isOvernight = toLocalDate(drop.steepestHour * HOUR_MS, timeZone) < toLocalDate(now, timeZone);
+  return t(isOvernight ? 'today.outlook.overnightDrop' : 'today.outlook.earlierDrop', describeDrop(drop, context));
+}
+
+function describeAbsenceOfDrops({ dailyDip, endedDrop, coveredHourCount }: DayOutlook, t: TFunction): string {
   if (coveredHourCount === null) return t('today.outlook.unknown');
   const span =
     coveredHourCount <= MAX_SPAN_IN_HOURS
       ? t('today.hours', { hourCount: coveredHourCount })
       : t('today.days', { dayCount: Math.floor(coveredHourCount / HOURS_PER_DAY) });
-  return t(dailyDip === null ? 'today.outlook.noDrop' : 'today.outlook.noUnusualDrop', { span });
+  if (dailyDip !== null) return t('today.outlook.noUnusualDrop', { span });
+  return t(endedDrop === null ? 'today.outlook.noDrop' : 'today.outlook.noFurtherDrop', { span });
 }
 
-export function describeDailyDip({ dailyDip }: DropOutlook, context: OutlookContext): string | null {
-  return dailyDip && context.t('today.outlook.dailyDip', describeDrop(dailyDip, context));
+export function describeOutlook(outlook: DayOutlook, context: OutlookContext): { headline: string; notes: string[] } {
+  const { nextDrop, dailyDip, endedDrop } = outlook;
+  const { t, now } = context;
+  // During a drop, `endedDrop` is usually the first part of the same fall, so it is left out.
+  if (nextDrop !== null && nextDrop.steepestHour * HOUR_MS <= now) {
+    return { headline: t('today.outlook.ongoingDrop', describeDrop(nextDrop, context)), notes: [] };
+  }
+  const notes = [
+    endedDrop && describeEndedDrop(endedDrop, context),
+    dailyDip && t('today.outlook.dailyDip', describeDrop(dailyDip, context)),
+  ];
+  return {
+    headline: nextDrop ? t('today.outlook.drop', describeDrop(nextDrop, context)) : describeAbsenceOfDrops(outlook, t),
+    notes: notes.filter((note) => note !== null),
+  };
 }
