@@ -16,6 +16,8 @@ const lightColors = {
   onAccent: '#FFFFFF',
   /** Falling pressure and cautions. */
   caution: '#8A4A00',
+  /** Bars: 3:1 against `surface` and `fill`, too light for text. */
+  cautionBar: '#B86F12',
   cautionFill: '#F8E8CF',
   danger: '#A82A24',
   dangerFill: '#F9E1DE',
@@ -35,6 +37,7 @@ const darkColors: Record<ColorName, string> = {
   accentFill: '#17352E',
   onAccent: '#06211B',
   caution: '#E2AC66',
+  cautionBar: '#C9955A',
   cautionFill: '#352814',
   danger: '#EF9890',
   dangerFill: '#3B1D1B',
