@@ -49,11 +49,14 @@ export function createSummaryContent({ summary, counts, t, formatter }: ContentS
     labels: t('doctorSummary.labels', { returnObjects: true }),
     marks: t('doctorSummary.marks', { returnObjects: true }),
     period: t('doctorSummary.dateRange', formatDates(total, 'date')),
-    headline: t('doctorSummary.headline', {
-      unwellDays: t('report.dayCount', { count: latestBlock.unwellDayCount }),
-      headacheDays: t('report.dayCount', { count: latestBlock.headacheDayCount }),
-      medicationDays: t('report.dayCount', { count: latestBlock.acuteMedicationDayCount }),
-    }),
+    headline:
+      latestBlock.loggedDayCount === 0
+        ? t('doctorSummary.noRecentLogs')
+        : t('doctorSummary.headline', {
+            unwellDays: t('report.dayCount', { count: latestBlock.unwellDayCount }),
+            headacheDays: t('report.dayCount', { count: latestBlock.headacheDayCount }),
+            medicationDays: t('report.dayCount', { count: latestBlock.acuteMedicationDayCount }),
+          }),
     medicationNotices: describeMedicationUse(medicationUse, t),
     blocks: blocks.map((block) => ({
       startDate: block.startDate,

@@ -99,7 +99,7 @@ export function HeadacheComparison({
           value={comparison[kind].headacheCount}
           maxValue={comparison[kind].dayCount}
           valueText={t('monthlyReview.health.headacheOn', { ...comparison[kind] })}
-          color={kind === 'dropDays' ? 'caution' : 'accent'}
+          color={kind === 'dropDays' ? 'cautionBar' : 'accent'}
         />
       ))}
       <Text variant="footnote" color="secondaryText">

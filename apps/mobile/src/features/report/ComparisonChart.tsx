@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
-import { spacing, Text, typography, useTheme } from '../../ui';
+import { Text, typography, useTheme } from '../../ui';
 
 const CHART_HEIGHT = 148;
 const BAR_WIDTH = 64;
@@ -11,8 +11,8 @@ const AXIS_WIDTH = 40;
 const PERCENT_TICKS = [0, 50, 100];
 const BAR_CORNERS = { topLeft: 8, topRight: 8 };
 const DAY_KINDS = [
-  { kind: 'dropDays', color: 'caution' },
-  { kind: 'otherDays', color: 'accent' },
+  { kind: 'dropDays', color: 'caution', barColor: 'cautionBar' },
+  { kind: 'otherDays', color: 'accent', barColor: 'accent' },
 ] as const;
 
 /** Both kinds must have at least one day. The labels are native text, so they scale and need no Skia font. */
@@ -22,9 +22,9 @@ export function ComparisonChart({ comparison }: { comparison: DropDayComparison 
   const fontScale = Math.min(useWindowDimensions().fontScale, 2);
   const axisWidth = AXIS_WIDTH * fontScale;
   const tickInset = (typography.caption.lineHeight * fontScale) / 2;
-  const bars = DAY_KINDS.map(({ kind, color }, index) => {
-    const { unwellCount, dayCount } = comparison[kind];
-    return { kind, color, index, unwellCount, dayCount, percent: toPercent(unwellCount, dayCount) };
+  const bars = DAY_KINDS.map((dayKind, index) => {
+    const { unwellCount, dayCount } = comparison[dayKind.kind];
+    return { ...dayKind, index, unwellCount, dayCount, percent: toPercent(unwellCount, dayCount) };
   });
   const [dropPercent, otherPercent] = bars.map((bar) => bar.percent);
 
@@ -55,14 +55,14 @@ export function ComparisonChart({ comparison }: { comparison: DropDayComparison 
             frame={{ lineWidth: 0 }}
           >
             {({ points, chartBounds }) =>
-              bars.map(({ kind, color, index }) => (
+              bars.map(({ kind, barColor, index }) => (
                 <Bar
                   key={kind}
                   points={points.percent.slice(index, index + 1)}
                   chartBounds={chartBounds}
                   barWidth={BAR_WIDTH}
                   roundedCorners={BAR_CORNERS}
-                  color={colors[color]}
+                  color={colors[barColor]}
                 />
               ))
             }

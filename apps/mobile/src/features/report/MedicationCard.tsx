@@ -26,7 +26,7 @@ export function MedicationCard(): ReactNode {
           value={dayCount}
           maxValue={limitDays}
           valueText={t('report.medication.progress', { count: dayCount, limitDays })}
-          color={status === 'belowLimit' ? 'accent' : 'caution'}
+          color={status === 'belowLimit' ? 'accent' : 'cautionBar'}
         />
       ))}
       <Text variant="footnote" color="secondaryText">

@@ -20,7 +20,7 @@ export function PressureStatus({ status }: Pick<PressureHistoryResult, 'status'>
 
   return (
     <Banner icon={CloudOff} title={t('report.counts.notDownloaded')} message={t('report.counts.needsConnection')}>
-      {isOnline && <Button variant="secondary" label={t('common.retry')} onPress={retryFailedQueries} />}
+      {isOnline && <Button variant="plain" label={t('common.retry')} onPress={retryFailedQueries} />}
     </Banner>
   );
 }

@@ -60,7 +60,7 @@ export function DetailedCountCards({ days }: { days: readonly ClassifiedDay[] })
   return (
     <>
       <Card testID="drop-size-card" icon={TrendingDown} title={t('report.details.dropTitle')}>
-        {dropBins.map((bin) => renderBar(formatBin(bin), bin, 'caution'))}
+        {dropBins.map((bin) => renderBar(formatBin(bin), bin, 'cautionBar'))}
         {renderNote(t('report.details.dropNote'))}
       </Card>
       <Card testID="rise-card" icon={TrendingUp} title={t('report.details.riseTitle')}>

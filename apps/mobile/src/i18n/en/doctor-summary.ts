@@ -11,7 +11,8 @@ export const doctorSummary = {
   dateRange: '{{start}} – {{end}}',
   stackedDateRange: '{{start}} –\n{{end}}',
   headline: 'Last 30 days: unwell on {{unwellDays}}, headache on {{headacheDays}}, medication on {{medicationDays}}.',
-  empty: 'No logs in the last 90 days. Tap a face on Today, and it will appear here.',
+  noRecentLogs: 'No logs in the last 30 days.',
+  empty: 'Tap a face on Today, and your log will appear here.',
   actualDates:
     'The table and calendar count logs on their actual dates, without the next-day rule of the pressure counts.',
   loggedDays: 'Days logged',

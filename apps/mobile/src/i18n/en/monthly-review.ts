@@ -13,7 +13,7 @@ export const monthlyReview = {
     title: 'Beside the month before',
     periodDays: 'Period days',
     previous: '{{dayCount}} the month before',
-    partial: 'This month is not over: it has had {{elapsedCount}} of its {{dayCount}} days.',
+    partial: 'So far: day {{elapsedCount}} of {{dayCount}}.',
     actualDates: 'Unwell days are counted on their actual dates here.',
   },
   symptoms: 'Most frequent symptoms',

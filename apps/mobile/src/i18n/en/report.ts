@@ -83,7 +83,7 @@ export const report = {
     advice: 'Talk to a doctor about this before you change how you take it.',
     combinedUse: 'Painkillers and triptans or similar medicines together cover {{dayCount}} of the last 30 days.',
     combinedAdvice: 'That is worth mentioning to a doctor.',
-    note: 'From the limit on, medicine can itself bring on headaches. “Similar” means combination painkillers, opioids and ergots. Preventives are not counted.',
+    note: 'At or above these limits, medicine can itself bring on headaches. “Similar” means combination painkillers, opioids and ergots. Preventives are not counted.',
   },
   links: {
     doctorSummary: 'Your last 90 days on one page',
