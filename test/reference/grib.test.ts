@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
 import { findEcmwfRange, findGfsRange } from '../../apps/server/src/weather/download/index-files';
-import { ARCHIVE_GRID } from '../../apps/server/src/weather/archive/global-field';
+import { ARCHIVE_GRID, CELL_COUNT } from '../../apps/server/src/weather/archive/global-field';
 import { getPointIndex, parseGrid } from '../../apps/server/src/weather/grib/grid';
 import { parseMessage } from '../../apps/server/src/weather/grib/message';
 import { decodeValues } from '../../apps/server/src/weather/grib/values';
@@ -9,6 +9,7 @@ import { decodeField } from '../../apps/server/src/weather/ingestion/decode-fiel
 import { getReferencePath } from './reference-data';
 
 const TOLERANCE = 1e-6;
+const valueBuffer = new Float64Array(CELL_COUNT);
 const readGribFile = (name) => readFileSync(getReferencePath(`grib/${name}`));
 const { files, indexFiles, pressureDrop } = JSON.parse(readGribFile('expected.json').toString());
 
@@ -38,7 +39,7 @@ describe('the GRIB2 decoder agrees with ecCodes', () => {
       expect(Number(runDigits)).toBe(expected.dataDate * 10_000 + expected.dataTime);
       expect(message.stepHours).toBe(expected.step);
 
-      const values = decodeValues(message);
+      const values = decodeValues(message, valueBuffer);
       const presentValues = values.filter((value) => !Number.isNaN(value));
       expect(values.length).toBe(expected.pointCount);
       expect(values.length - presentValues.length).toBe(expected.missingCount);
@@ -67,7 +68,7 @@ describe('the GRIB2 decoder agrees with ecCodes', () => {
     const messages = readMessages(pressureDrop.file);
     const [startPa, endPa] = [pressureDrop.startStep, pressureDrop.endStep].map((step) => {
       const { message } = messages.find(({ message }) => message.stepHours === step);
-      return decodeValues(message)[getPointIndex(parseGrid(message), pressureDrop)];
+      return decodeValues(message, valueBuffer)[getPointIndex(parseGrid(message), pressureDrop)];
     });
     expectValue(startPa, pressureDrop.startPa);
     expectValue(endPa, pressureDrop.endPa);

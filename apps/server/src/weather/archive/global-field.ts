@@ -10,6 +10,8 @@ export const ARCHIVE_GRID: GribGrid = {
   lonStep: GRID_STEP_DEGREES,
 };
 
+export const CELL_COUNT = ARCHIVE_GRID.columnCount * ARCHIVE_GRID.rowCount;
+
 /** One integer per cell, in the storage order of ARCHIVE_GRID. */
 export type GlobalField = Int16Array;
 
@@ -17,5 +19,5 @@ export type GlobalField = Int16Array;
 export const MISSING_TENTHS = 0;
 
 export function createGlobalField(): GlobalField {
-  return new Int16Array(ARCHIVE_GRID.columnCount * ARCHIVE_GRID.rowCount);
+  return new Int16Array(CELL_COUNT);
 }

@@ -22,6 +22,22 @@ export class BitReader {
     return (word >>> 1) >>> (31 - bitCount);
   }
 
+  /** Stores `addend` plus one integer of `bitCount` bits at each index from `startIndex` up to `endIndex`. */
+  readIntegers(output: Float64Array, startIndex: number, endIndex: number, bitCount: number, addend: number): void {
+    if (bitCount === 0) {
+      output.fill(addend, startIndex, endIndex);
+    } else if (bitCount > BITS_PER_LOAD) {
+      for (let index = startIndex; index < endIndex; index++) output[index] = addend + this.readWideBits(bitCount);
+    } else {
+      const { view } = this;
+      let { bitOffset } = this;
+      this.skipBits((endIndex - startIndex) * bitCount);
+      for (let index = startIndex; index < endIndex; index++, bitOffset += bitCount) {
+        output[index] = addend + ((view.getInt32(bitOffset >>> 3) << (bitOffset & 7)) >>> (32 - bitCount));
+      }
+    }
+  }
+
   /** Reads a sign bit and a magnitude, `bitCount` bits in all. */
   readSignedBits(bitCount: number): number {
     return this.readBits(1) === 1 ? -this.readBits(bitCount - 1) : this.readBits(bitCount - 1);

@@ -76,7 +76,7 @@ function reversePrediction(samples: Uint32Array, maxSample: number): void {
 
 export function unpackCcsds(packing: Section, reader: BitReader, output: Float64Array): void {
   const bitCount = packing.readUnsigned(20, 1);
-  if (bitCount === 0) return;
+  if (bitCount === 0) return void output.fill(0);
   const flags = packing.readUnsigned(22, 1);
   const blockSize = packing.readUnsigned(23, 1);
   const blocksPerInterval = packing.readUnsigned(24, 2);

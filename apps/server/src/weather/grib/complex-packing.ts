@@ -21,7 +21,7 @@ export function unpackComplex(packing: Section, reader: BitReader, output: Float
     throw new GribError(`Unsupported missing-value mode ${missingValueMode}`);
   if (groupCount > output.length) throw new GribError(`${groupCount} groups exceed the ${output.length} packed values`);
   // Some encoders write a constant field without any group.
-  if (groupCount === 0) return;
+  if (groupCount === 0) return void output.fill(0);
 
   const references = reader.splitReader(groupCount * referenceBitCount);
   const widths = reader.splitReader(groupCount * widthBitCount);
@@ -33,31 +33,20 @@ export function unpackComplex(packing: Section, reader: BitReader, output: Float
     const length = lengthReference + lengths.readBits(lengthBitCount) * lengthIncrement;
     const endIndex = index + (group === groupCount ? lastGroupLength : length);
     if (endIndex > output.length) throw new GribError(`Group lengths exceed the ${output.length} packed values`);
-    if (missingValueMode === 0) {
-      for (; index < endIndex; index++) output[index] = reference + reader.readBits(width);
-      continue;
+    reader.readIntegers(output, index, endIndex, width, reference);
+    if (missingValueMode !== 0) {
+      const valueLimit = width === 0 ? 2 ** referenceBitCount : reference + 2 ** width;
+      for (; index < endIndex; index++) if (output[index]! >= valueLimit - missingValueMode) output[index] = NaN;
     }
-    const firstMissingCode = 2 ** (width === 0 ? referenceBitCount : width) - missingValueMode;
-    for (; index < endIndex; index++) {
-      const value = reader.readBits(width);
-      output[index] = (width === 0 ? reference : value) < firstMissingCode ? reference + value : NaN;
-    }
+    index = endIndex;
   }
   if (index !== output.length) throw new GribError(`Group lengths sum to ${index}, expected ${output.length}`);
 }
 
-function integrateDifferences(values: Float64Array, initialValues: number[], minimumDifference: number): void {
-  const isFirstOrder = initialValues.length === 1;
+function integrateDifferences(values: Float64Array, isFirstOrder: boolean, minimumDifference: number): void {
   let previous = 0;
   let slope = 0;
-  let index = 0;
-  for (const initialValue of initialValues) {
-    while (Number.isNaN(values[index])) index++;
-    slope = initialValue - previous;
-    previous = initialValue;
-    values[index++] = initialValue;
-  }
-  for (; index < values.length; index++) {
+  for (let index = 0; index < values.length; index++) {
     const difference = values[index]! + minimumDifference;
     if (Number.isNaN(difference)) continue;
     slope = isFirstOrder ? difference : slope + difference;
@@ -66,16 +55,28 @@ function integrateDifferences(values: Float64Array, initialValues: number[], min
   }
 }
 
+/** Overwrites the placeholders at the first present points with the differences that lead from 0 to `initialValues`. */
+function insertInitialDifferences(values: Float64Array, initialValues: number[], minimumDifference: number): void {
+  let index = 0;
+  let previous = 0;
+  for (const initialValue of initialValues) {
+    while (Number.isNaN(values[index])) index++;
+    values[index++] = initialValue - 2 * previous - minimumDifference;
+    previous = initialValue;
+  }
+}
+
 export function unpackSpatialDifferences(packing: Section, reader: BitReader, output: Float64Array): void {
-  if (packing.readUnsigned(32, 4) === 0) return;
+  const groupCount = packing.readUnsigned(32, 4);
   const order = packing.readUnsigned(48, 1);
   const descriptorBitCount = 8 * packing.readUnsigned(49, 1);
   // ecCodes writes this template with order 0, which means no differencing.
-  if (order === 0) return unpackComplex(packing, reader, output);
+  if (order === 0 || groupCount === 0) return unpackComplex(packing, reader, output);
   if (order > 2) throw new GribError(`Unsupported order ${order} of spatial differencing`);
   if (descriptorBitCount === 0) throw new GribError('The descriptors of spatial differencing have 0 octets');
   const initialValues = Array.from({ length: order }, () => reader.readBits(descriptorBitCount));
   const minimumDifference = reader.readSignedBits(descriptorBitCount);
   unpackComplex(packing, reader, output);
-  integrateDifferences(output, initialValues, minimumDifference);
+  insertInitialDifferences(output, initialValues, minimumDifference);
+  integrateDifferences(output, order === 1, minimumDifference);
 }

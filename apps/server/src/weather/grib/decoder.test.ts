@@ -9,6 +9,7 @@ import { decodeValues } from './values';
 
 const MUTATION_COUNT = Number(process.env.GRIB_MUTATION_COUNT ?? 500);
 
+const valueBuffer = new Float64Array(1440 * 721);
 const fixturesUrl = new URL('./fixtures/', import.meta.url);
 const fixtureNames = readdirSync(fixturesUrl).filter((name) => name.endsWith('.grib2'));
 const readFixture = (name) => readFileSync(new URL(name, fixturesUrl));
@@ -23,7 +24,7 @@ function getExpectedValue(index) {
 
 function decodeMessage(bytes) {
   const message = parseMessage(bytes);
-  const values = decodeValues(message);
+  const values = decodeValues(message, valueBuffer);
   parseGrid(message);
   return values;
 }
@@ -43,7 +44,7 @@ describe('the GRIB2 decoder', () => {
       runTime: Date.parse('2024-05-01T06:00Z'),
       stepHours: 21,
     });
-    expect([...decodeValues(message)]).toEqual([101_325, 101_325]);
+    expect([...decodeValues(message, valueBuffer)]).toEqual([101_325, 101_325]);
   });
 
   it.each([0, 15, 100, -1])('rejects a message that ends at offset %i', (endOffset) => {

@@ -5,15 +5,11 @@ import { GribError } from './grib-error';
 import type { GribMessage } from './message';
 import type { Section } from './section';
 
-/** Twice a global 0.25° grid. It bounds the memory and time that a corrupt header can claim. */
-const MAX_POINT_COUNT = 2 ** 21;
 const BITMAP_PRESENT = 0;
 const BITMAP_ABSENT = 255;
 
 function unpackSimple(packing: Section, reader: BitReader, output: Float64Array): void {
-  const bitCount = packing.readUnsigned(20, 1);
-  if (bitCount === 0) return;
-  for (let index = 0; index < output.length; index++) output[index] = reader.readBits(bitCount);
+  reader.readIntegers(output, 0, output.length, packing.readUnsigned(20, 1), 0);
 }
 
 const UNPACKERS_BY_TEMPLATE = new Map([
@@ -35,20 +31,23 @@ function scaleValues(packing: Section, values: Float64Array): void {
   }
 }
 
-function expandBitmap(bitmap: BitReader, packedValues: Float64Array, pointCount: number): Float64Array {
-  const values = new Float64Array(pointCount);
+function expandBitmap(bitmap: BitReader, packedValues: Float64Array, output: Float64Array): void {
   let presentCount = 0;
-  for (let index = 0; index < pointCount; index++) {
-    values[index] = bitmap.readBits(1) === 1 ? packedValues[presentCount++]! : NaN;
+  for (let index = 0; index < output.length; index++) {
+    output[index] = bitmap.readBits(1) === 1 ? packedValues[presentCount++]! : NaN;
   }
   if (presentCount !== packedValues.length) {
     throw new GribError(`The bitmap marks ${presentCount} points, but ${packedValues.length} values are packed`);
   }
-  return values;
 }
 
-/** Returns one value per grid point, in storage order and in the parameter's own unit. A missing point is NaN. */
-export function decodeValues({ gridSection, packingSection, bitmapSection, dataSection }: GribMessage): Float64Array {
+/**
+ * Returns one value per grid point, in storage order and in the parameter's own unit. A missing point is NaN.
+ *
+ * @param buffer The result is a view into it. Its length bounds the memory and time that a corrupt header can claim.
+ */
+export function decodeValues(message: GribMessage, buffer: Float64Array): Float64Array {
+  const { gridSection, packingSection, bitmapSection, dataSection } = message;
   const pointCount = gridSection.readUnsigned(7, 4);
   const packedCount = packingSection.readUnsigned(6, 4);
   const template = packingSection.readUnsigned(10, 2);
@@ -58,13 +57,15 @@ export function decodeValues({ gridSection, packingSection, bitmapSection, dataS
   if (unpackValues === undefined) throw new GribError(`Unsupported packing template 5.${template}`);
   if (!hasBitmap && bitmapIndicator !== BITMAP_ABSENT)
     throw new GribError(`Unsupported bitmap indicator ${bitmapIndicator}`);
-  if (pointCount > MAX_POINT_COUNT) throw new GribError(`${pointCount} points exceed the limit of ${MAX_POINT_COUNT}`);
+  if (pointCount > buffer.length) throw new GribError(`${pointCount} points exceed the limit of ${buffer.length}`);
   if (hasBitmap ? packedCount > pointCount : packedCount !== pointCount) {
     throw new GribError(`${packedCount} packed values do not match ${pointCount} grid points`);
   }
 
-  const values = new Float64Array(packedCount);
-  unpackValues(packingSection, dataSection.createBitReader(6), values);
-  scaleValues(packingSection, values);
-  return hasBitmap ? expandBitmap(bitmapSection.createBitReader(7), values, pointCount) : values;
+  const packedValues = buffer.subarray(0, packedCount);
+  unpackValues(packingSection, dataSection.createBitReader(6), packedValues);
+  scaleValues(packingSection, packedValues);
+  const values = buffer.subarray(0, pointCount);
+  if (hasBitmap) expandBitmap(bitmapSection.createBitReader(7), packedValues.slice(), values);
+  return values;
 }

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ARCHIVE_GRID, createGlobalField, type GlobalField } from '../archive/global-field';
+import { ARCHIVE_GRID, CELL_COUNT, createGlobalField, type GlobalField } from '../archive/global-field';
 import { GribError } from '../grib/grib-error';
 import { getPointIndex, parseGrid } from '../grib/grid';
 import type { GribMessage } from '../grib/message';
@@ -13,25 +13,31 @@ export interface Quantization {
   maximum: number;
 }
 
-function quantizeValues(values: Float64Array, greenwichColumn: number, quantization: Quantization): GlobalField {
-  const { divisor, minimum, maximum } = quantization;
-  const { columnCount } = ARCHIVE_GRID;
+/** An Int16Array truncates and then reduces modulo 65536, so adding this rounds, several times faster than Math.round. */
+const ROUNDING_OFFSET = 65_536.5;
+/** Reused, because allocating it takes about as long as decoding into it. */
+const valueBuffer = new Float64Array(CELL_COUNT);
+
+function quantizeValues(values: Float64Array, { divisor, minimum, maximum }: Quantization): GlobalField {
+  const factor = 1 / divisor;
   const field = createGlobalField();
-  for (let rowStart = 0; rowStart < field.length; rowStart += columnCount) {
-    for (let column = 0, sourceColumn = greenwichColumn; column < columnCount; column++, sourceColumn++) {
-      if (sourceColumn === columnCount) sourceColumn = 0;
-      // Math.round branches on the fraction, which is unpredictable here and triples the time of this loop.
-      const value = Math.floor(values[rowStart + sourceColumn]! / divisor + 0.5);
-      if (value < minimum || value > maximum) {
-        throw new GribError(
-          `Implausible value ${value * divisor}, expected ${minimum * divisor} to ${maximum * divisor}`,
-        );
-      }
-      // The array converts NaN, a missing point, to MISSING_TENTHS.
-      field[rowStart + column] = value;
+  for (let index = 0; index < field.length; index++) {
+    const value = values[index]! * factor;
+    if (value < minimum || value > maximum) {
+      throw new GribError(`Implausible value ${values[index]}, expected ${minimum * divisor} to ${maximum * divisor}`);
     }
+    // The array converts NaN, a missing point, to MISSING_TENTHS.
+    field[index] = value + ROUNDING_OFFSET;
   }
   return field;
+}
+
+function rotateRows(field: GlobalField, firstColumn: number): void {
+  for (let rowStart = 0; rowStart < field.length; rowStart += ARCHIVE_GRID.columnCount) {
+    const row = field.subarray(rowStart, rowStart + ARCHIVE_GRID.columnCount);
+    const leadingValues = row.slice(0, firstColumn);
+    row.copyWithin(0, firstColumn).set(leadingValues, row.length - firstColumn);
+  }
 }
 
 /** Decodes a message on a global 0.25° grid, whatever its first longitude, to rounded values on the archive's grid. */
@@ -40,5 +46,7 @@ export function decodeField(message: GribMessage, quantization: Quantization): G
   if (!isDeepStrictEqual({ ...grid, firstLon: Math.abs(grid.firstLon % grid.lonStep) }, ARCHIVE_GRID)) {
     throw new GribError(`Expected a global 0.25° grid, found ${JSON.stringify(grid)}`);
   }
-  return quantizeValues(decodeValues(message), getPointIndex(grid, { lat: grid.firstLat, lon: 0 }), quantization);
+  const field = quantizeValues(decodeValues(message, valueBuffer), quantization);
+  if (grid.firstLon !== 0) rotateRows(field, getPointIndex(grid, { lat: grid.firstLat, lon: 0 }));
+  return field;
 }

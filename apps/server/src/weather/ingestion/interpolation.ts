@@ -1,8 +1,15 @@
 import { MISSING_TENTHS, type GlobalField } from '../archive/global-field';
 
+const FRACTION_BIT_COUNT = 16;
+const FIXED_POINT_HALF = toFixedPoint(0.5);
+
 export interface StepField {
   step: number;
   tenths: GlobalField;
+}
+
+function toFixedPoint(value: number): number {
+  return Math.round(value * 2 ** FRACTION_BIT_COUNT) | 0;
 }
 
 /**
@@ -16,24 +23,24 @@ export function interpolateField(
   const intervalHours = end.step - start.step;
   const fraction = (step - start.step) / intervalHours;
   // The cubic Hermite basis, with central differences as tangents.
-  const changeWeight = fraction ** 2 * (3 - 2 * fraction);
-  const startTangentWeight = (fraction * (1 - fraction) ** 2 * intervalHours) / (end.step - before.step);
-  const endTangentWeight = (fraction ** 2 * (fraction - 1) * intervalHours) / (after.step - start.step);
+  const changeWeight = toFixedPoint(fraction ** 2 * (3 - 2 * fraction));
+  const startTangentWeight = toFixedPoint((fraction * (1 - fraction) ** 2 * intervalHours) / (end.step - before.step));
+  const endTangentWeight = toFixedPoint((fraction ** 2 * (fraction - 1) * intervalHours) / (after.step - start.step));
 
-  const field = new Int16Array(start.tenths.length);
+  const [beforeField, startField, endField, afterField] = [before.tenths, start.tenths, end.tenths, after.tenths];
+  const field = new Int16Array(startField.length);
   for (let index = 0; index < field.length; index++) {
-    const beforeTenths = before.tenths[index]!;
-    const startTenths = start.tenths[index]!;
-    const endTenths = end.tenths[index]!;
-    const afterTenths = after.tenths[index]!;
+    const beforeTenths = beforeField[index]!;
+    const startTenths = startField[index]!;
+    const endTenths = endField[index]!;
+    const afterTenths = afterField[index]!;
     if (beforeTenths === MISSING_TENTHS || startTenths === MISSING_TENTHS) continue;
     if (endTenths === MISSING_TENTHS || afterTenths === MISSING_TENTHS) continue;
-    const changeTenths =
-      changeWeight * (endTenths - startTenths) +
-      startTangentWeight * (endTenths - beforeTenths) +
-      endTangentWeight * (afterTenths - startTenths);
-    // The array truncates, so adding 0.5 rounds a positive value.
-    field[index] = startTenths + changeTenths + 0.5;
+    const change =
+      Math.imul(changeWeight, endTenths - startTenths) +
+      Math.imul(startTangentWeight, endTenths - beforeTenths) +
+      Math.imul(endTangentWeight, afterTenths - startTenths);
+    field[index] = startTenths + ((change + FIXED_POINT_HALF) >> FRACTION_BIT_COUNT);
   }
   return field;
 }
