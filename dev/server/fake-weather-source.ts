@@ -18,7 +18,9 @@ function getWave(hour: number, cycleCount: number): number {
 const SYNOPTIC_TENTHS = Float64Array.from({ length: PATTERN_HOUR_COUNT }, (_, hour) => {
   const frontPhase = (2 * Math.PI * hour * 437) / PATTERN_HOUR_COUNT + 0.5 * getWave(hour, 97);
   const frontShape = -Math.atan2(0.62 * Math.sin(frontPhase), 1 - 0.62 * Math.cos(frontPhase));
-  return (69 + 14 * getWave(hour, 163)) * frontShape + 38 * getWave(hour, 113) + 25 * getWave(hour, 41);
+  // Some fronts bring a deep trough, which ends in a fast rise.
+  const troughTenths = Math.max(0, 75 * getWave(hour, 131)) * Math.exp(6 * (Math.cos(frontPhase - 0.5) - 1));
+  return (66 + 12 * getWave(hour, 163)) * frontShape - troughTenths + 38 * getWave(hour, 113) + 25 * getWave(hour, 41);
 });
 
 /** The atmospheric tide by local solar hour, with maxima at 10:00 and 22:00. */

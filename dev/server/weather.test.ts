@@ -15,6 +15,11 @@ describe('FakeWeatherSource', () => {
     const dropDays = dayStarts.filter((hour) => classifyDay(series, { startHour: hour, endHour: hour + 24 }).isDropDay);
     expect(dropDays.length / dayStarts.length).toBeGreaterThan(0.35);
     expect(dropDays.length / dayStarts.length).toBeLessThan(0.45);
+    const sampleDays = dayStarts
+      .slice(1, 60)
+      .map((hour) => classifyDay(series, { startHour: hour, endHour: hour + 24 }));
+    expect(sampleDays.filter((day) => day.isRiseDay).length).toBeGreaterThan(3);
+    expect(sampleDays.some((day) => day.maxDropTenths >= 80)).toBe(true);
     const rule = { thresholdTenths: 40, isTideFilterOn: true };
     expect(
       dayStarts.filter((hour) => findDrops(series, { startHour: hour, endHour: hour + 168 }, rule).length === 0),

@@ -53,7 +53,8 @@ function classifyFailure({ status, headers, data }: gaxios.GaxiosResponse<unknow
     return { status: 'invalidToken', reason, invalidSince: requestTime };
   }
   if (status !== 429 && status < 500) return { status: 'rejected', reason };
-  const minDelayMs = Math.max(0, parseRetryTime({ headers }) - Date.now()) || (status === 429 ? MINUTE_MS : 0);
+  const retryTime = parseRetryTime(headers.get('retry-after') ?? '');
+  const minDelayMs = Math.max(0, retryTime - Date.now()) || (status === 429 ? MINUTE_MS : 0);
   return { status: 'retryable', reason, minDelayMs };
 }
 

@@ -51,7 +51,7 @@ const TRANSIENT_FAULTS = [
   },
   {
     fault: 'a connection lost within the body',
-    cause: 'closed',
+    cause: 'ECONNRESET',
     respond: (response, body) => response.writeHead(206).write(body.subarray(0, 20), () => response.destroy()),
   },
 ];

@@ -21,15 +21,16 @@ const valueBuffer = new Float64Array(CELL_COUNT);
 function quantizeValues(values: Float64Array, { divisor, minimum, maximum }: Quantization): GlobalField {
   const factor = 1 / divisor;
   const field = createGlobalField();
-  for (let index = 0; index < field.length; index++) {
+  let index = 0;
+  for (; index < field.length; index++) {
     const value = values[index]! * factor;
-    if (value < minimum || value > maximum) {
-      throw new GribError(`Implausible value ${values[index]}, expected ${minimum * divisor} to ${maximum * divisor}`);
-    }
+    if (value < minimum || value > maximum) break;
     // The array converts NaN, a missing point, to MISSING_TENTHS.
     field[index] = value + ROUNDING_OFFSET;
   }
-  return field;
+  if (index === field.length) return field;
+  // Inside the loop, this message would double the time of every iteration.
+  throw new GribError(`Implausible value ${values[index]}, expected ${minimum * divisor} to ${maximum * divisor}`);
 }
 
 function rotateRows(field: GlobalField, firstColumn: number): void {
