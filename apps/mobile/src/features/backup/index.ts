@@ -1,3 +1,1 @@
-export function BackupScreen(): null {
-  return null;
-}
+export { BackupScreen } from './BackupScreen';

@@ -1,7 +1,2 @@
-export function ImportScreen(): null {
-  return null;
-}
-
-export function ImportFileRow(): null {
-  return null;
-}
+export { ImportFileRow } from './ImportFileRow';
+export { ImportScreen } from './ImportScreen';

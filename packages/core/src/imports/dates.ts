@@ -1,0 +1,153 @@
+import moment from 'moment';
+import {
+  applyUtcOffset,
+  DAY_MS,
+  fromEpochDay,
+  MINUTE_MS,
+  type LocalDate,
+  type LocalDateTime,
+  type LocalTime,
+} from '../time';
+import { RowError } from './model';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** A date of the file, and what it would be in each order that the file permits. */
+export interface DateOrderQuestion {
+  example: string;
+  answers: { order: DateOrder; date: LocalDate }[];
+}
+
+/** The formats apply after separators have been replaced with spaces. */
+const ORDERED_FORMATS: Record<DateOrder, string[]> = {
+  dayFirst: ['D M YYYY', 'D M YY'],
+  monthFirst: ['M D YYYY', 'M D YY'],
+  yearFirst: ['YY M D'],
+};
+const UNAMBIGUOUS_FORMATS = [
+  'YYYY M D',
+  'D MMM YYYY',
+  'D MMMM YYYY',
+  'MMM D YYYY',
+  'MMMM D YYYY',
+  'D MMM YY',
+  'YYYYMMDD',
+];
+const ORDERED_DATE_PATTERN = /^\d{1,2} \d{1,2} \d{1,4}$/;
+const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\([日月火水木金土]\)|[日月火水木金土]曜日/i;
+const TIME_PATTERN = /(?:^|[\sT])(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|[+-]\d\d:?\d\d)?$/i;
+const TIME_FORMATS = ['H:mm', 'h:mm a'];
+/** Days since 1899-12-30, as spreadsheets store dates; the pattern covers 1982 to 2064. */
+const SERIAL_DATE_PATTERN = /^[345]\d{4}(?:[.,]\d+)?$/;
+const SERIAL_DATE_OF_EPOCH = 25_569;
+/** The first date that has a non-negative instant in every zone. */
+const MIN_DATE = '1970-01-02';
+
+function parseStrictly(text: string, formats: readonly string[]): string | null {
+  for (const format of formats) {
+    const parts = text.split(/[ :]/);
+    // In strict mode a one-letter token rejects a leading zero, so each token is widened to the length of its part.
+    let partIndex = 0;
+    const paddedFormat = format.replace(/\w+/g, (token) =>
+      /^\d\d$/.test(parts[partIndex++] ?? '') && token.length === 1 ? token + token : token,
+    );
+    const parsed = moment.utc(text, paddedFormat, 'en', true);
+    if (parsed.isValid()) return parsed.toISOString();
+  }
+  return null;
+}
+
+function extractDateText(cell: string): string {
+  return cell
+    .normalize('NFKC')
+    .replace(TIME_PATTERN, '')
+    .replace(WEEKDAY_PATTERN, '')
+    .replace(/(\d)(?:st|nd|rd|th)\b/i, '$1')
+    .replace(/\bsept\b/i, 'Sep')
+    .replace(/[\s/.,年月日-]+/g, ' ')
+    .trim();
+}
+
+function parseDateText(text: string, order: DateOrder): LocalDate | null {
+  const formats = ORDERED_DATE_PATTERN.test(text) ? ORDERED_FORMATS[order] : UNAMBIGUOUS_FORMATS;
+  const date = parseStrictly(text, formats)?.slice(0, 10);
+  return date !== undefined && date >= MIN_DATE ? date : null;
+}
+
+/** Serial numbers are excluded: without a header they cannot be told from other numbers. */
+export function isWrittenDate(cell: string): boolean {
+  const text = extractDateText(cell);
+  return text.length <= 20 && /\d/.test(text) && DATE_ORDERS.some((order) => parseDateText(text, order) !== null);
+}
+
+/** Parses a cell that ends in a 12-hour or 24-hour time. */
+export function parseTime(cell: string): LocalTime {
+  const [, hour, minute, meridiem] = TIME_PATTERN.exec(cell.normalize('NFKC')) ?? [];
+  const isoText = parseStrictly(`${hour}:${minute}${meridiem ? ` ${meridiem}m` : ''}`, TIME_FORMATS);
+  if (isoText === null || hour === '24') throw new RowError('time', cell);
+  return isoText.slice(11, 16);
+}
+
+interface Timestamp {
+  date: LocalDate;
+  time?: LocalTime;
+  utcOffsetMinutes?: number;
+}
+
+export function parseTimestamp(cell: string, order: DateOrder): Timestamp {
+  if (SERIAL_DATE_PATTERN.test(cell)) {
+    const epochDay = Number(cell.replace(',', '.')) - SERIAL_DATE_OF_EPOCH;
+    if (Number.isInteger(epochDay)) return { date: fromEpochDay(epochDay) };
+    return applyUtcOffset(Math.round((epochDay * DAY_MS) / MINUTE_MS) * MINUTE_MS, 0);
+  }
+  const date = parseDateText(extractDateText(cell), order);
+  if (date === null) throw new RowError('date', cell);
+  const timeMatch = TIME_PATTERN.exec(cell.normalize('NFKC'));
+  if (timeMatch === null) return { date };
+  const offsetText = timeMatch[4]?.replace(/utc/i, 'Z');
+  const utcOffsetMinutes = offsetText === undefined ? undefined : moment.utc(0).utcOffset(offsetText).utcOffset();
+  return { date, time: parseTime(cell), utcOffsetMinutes };
+}
+
+export function toInstantAtOffset({ date, time }: LocalDateTime, utcOffsetMinutes: number): number {
+  return Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MINUTE_MS;
+}
+
+/**
+ * Settles the order of dates such as "1/2/2022" from all date cells of a file. `question` is null if they settle
+ * it; otherwise `order` is provisional.
+ */
+export function detectDateOrder(
+  cells: readonly string[],
+  candidateOrders: readonly DateOrder[],
+  today: LocalDate,
+): { order: DateOrder; question: DateOrderQuestion | null } {
+  const endOfYear = `${today.slice(0, 4)}-12-31`;
+  const cellsByText = new Map(cells.map((cell) => [extractDateText(cell), cell]));
+  const samples = [...cellsByText]
+    .filter(([text]) => ORDERED_DATE_PATTERN.test(text))
+    .map(([text, example]): DateOrderQuestion => ({
+      example,
+      answers: candidateOrders.flatMap((order) => {
+        const date = parseDateText(text, order);
+        return date === null || date > endOfYear ? [] : { order, date };
+      }),
+    }))
+    .filter(({ answers }) => answers.length > 0);
+  const countMatches = (order: DateOrder): number =>
+    samples.filter(({ answers }) => answers.some((answer) => answer.order === order)).length;
+  const rankedOrders = [...candidateOrders].sort((first, second) => countMatches(second) - countMatches(first));
+  const consistentOrders = rankedOrders.filter((order) => countMatches(order) === samples.length);
+  // If the rows contradict each other, no order is excluded.
+  const orders = consistentOrders.length > 0 ? consistentOrders : rankedOrders;
+  const [question = null] = samples
+    .map(({ example, answers }) => ({ example, answers: answers.filter(({ order }) => orders.includes(order)) }))
+    .filter((sample) => countDistinctDates(sample) > 1)
+    .sort((first, second) => countDistinctDates(second) - countDistinctDates(first));
+  return { order: orders[0]!, question };
+}
+
+function countDistinctDates({ answers }: DateOrderQuestion): number {
+  return new Set(answers.map(({ date }) => date)).size;
+}

@@ -1,0 +1,40 @@
+import { v7 as createTimeOrderedUuid } from 'uuid';
+import { getEntryDateTime, type Entry } from '../entries';
+import type { DateRange } from '../time';
+
+/** The entries that remain of one import. */
+export interface ImportBatch {
+  batchId: string;
+  entryIds: string[];
+  period: DateRange;
+}
+
+/** The IDs sort by time, so the list of past imports needs no record of its own and follows the entries to other phones. */
+export function createBatchId(now: number): string {
+  return createTimeOrderedUuid({ msecs: now });
+}
+
+/**
+ * Returns the latest import first.
+ *
+ * @param entries Newest first.
+ */
+export function listImportBatches(entries: readonly Entry[]): ImportBatch[] {
+  const entriesByBatchId = new Map<string, Entry[]>();
+  for (const entry of entries) {
+    if (entry.importOrigin === null) continue;
+    const batchEntries = entriesByBatchId.get(entry.importOrigin.batchId) ?? [];
+    batchEntries.push(entry);
+    entriesByBatchId.set(entry.importOrigin.batchId, batchEntries);
+  }
+  return [...entriesByBatchId]
+    .map(([batchId, batchEntries]) => ({
+      batchId,
+      entryIds: batchEntries.map(({ id }) => id),
+      period: {
+        startDate: getEntryDateTime(batchEntries.at(-1)!).date,
+        endDate: getEntryDateTime(batchEntries[0]!).date,
+      },
+    }))
+    .sort((first, second) => (first.batchId < second.batchId ? 1 : -1));
+}

@@ -1,0 +1,131 @@
+import { v5 as createNameUuid } from 'uuid';
+import { doseSchema, entryFieldsSchema, MAX_DOSES_PER_ENTRY } from '../entries';
+import { addDays, type LocalDate } from '../time';
+import { joinNoteLines } from './cells';
+import { readCell, type CsvRow } from './csv';
+import { DATE_ORDERS, detectDateOrder, type DateOrder, type DateOrderQuestion } from './dates';
+import { createBearableReader } from './formats/bearable';
+import { createDaylioReader } from './formats/daylio';
+import type { ImportTable, RowReader } from './formats/format';
+import { createMigraineBuddyReader } from './formats/migraine-buddy';
+import { createPressureLogReader } from './formats/pressure-log';
+import { createSpreadsheetReader } from './formats/spreadsheet';
+import { listRatingColumns, type RatingColumn } from './formats/spreadsheet-layout';
+import { RowError, type ImportFormat, type ImportRow, type ReportProgress, type RowProblem } from './model';
+
+/** Stored fingerprints depend on this value. */
+const FINGERPRINT_NAMESPACE = '6f1d2c0e-8a57-4b39-9c41-3e7b5d90a2f8';
+const ROWS_PER_PROGRESS_REPORT = 250;
+
+const READER_FACTORIES: Record<ImportFormat, (table: ImportTable, ratingColumn: RatingColumn | null) => RowReader> = {
+  migraineBuddy: createMigraineBuddyReader,
+  daylio: createDaylioReader,
+  bearable: createBearableReader,
+  pressureLog: createPressureLogReader,
+  spreadsheet: createSpreadsheetReader,
+};
+
+/** The user's choices that change how rows are read. */
+export interface ParseOptions {
+  dateOrder?: DateOrder;
+  ratingColumn?: RatingColumn;
+}
+
+export type IdentifiedRow = ImportRow & { fingerprint: string };
+
+export interface ParsedImport {
+  rows: IdentifiedRow[];
+  /** The number of rows that repeat an earlier row of the file, and are not in `rows`. */
+  repeatedRowCount: number;
+  problems: RowProblem[];
+  omittedCounts: ReadonlyMap<string, number>;
+  /** If it is not null, the dates of `rows` are provisional until `dateOrder` is given. */
+  dateOrderQuestion: DateOrderQuestion | null;
+  /** The candidates and the column in use. Only a spreadsheet has them. */
+  ratingColumns: RatingColumn[];
+  ratingColumn: RatingColumn | null;
+}
+
+function validateRow({ dateTime, fields, doses = [], activities = [] }: ImportRow, today: LocalDate): void {
+  // A row with its own UTC offset can come from a zone that is already on the next date.
+  if (dateTime.date > today && (fields.loggedFor === undefined || dateTime.date > addDays(today, 1))) {
+    throw new RowError('inFuture', dateTime.date);
+  }
+  const longestNote = joinNoteLines([fields.note ?? '', activities.join(', ')]);
+  if (!entryFieldsSchema.shape.note.safeParse(longestNote).success) throw new RowError('noteTooLong');
+  const invalidDose =
+    doses.find((dose) => !doseSchema.safeParse({ ...dose, class: 'other' }).success) ?? doses[MAX_DOSES_PER_ENTRY];
+  if (invalidDose !== undefined) throw new RowError('medication', `${invalidDose.count}x ${invalidDose.name}`);
+}
+
+export async function parseImportTable(
+  table: ImportTable,
+  { today, ...options }: ParseOptions & { today: LocalDate },
+  reportProgress: ReportProgress,
+): Promise<ParsedImport> {
+  const { format, header } = table;
+  const ratingColumns = format === 'spreadsheet' ? listRatingColumns(table) : [];
+  const ratingColumn = options.ratingColumn ?? ratingColumns[0] ?? null;
+  const reader = READER_FACTORIES[format](table, ratingColumn);
+  const dateCells = table.rows.map((row) => readCell(row, reader.dateColumn));
+  const { order, question } = detectDateOrder(dateCells, reader.dateOrders ?? DATE_ORDERS, today);
+
+  const rowsByFingerprint = new Map<string, IdentifiedRow>();
+  const contentHashes = new Set<string>();
+  const problems: RowProblem[] = [];
+  let repeatedRowCount = 0;
+
+  function addRow(row: ImportRow | null): void {
+    if (row === null) return;
+    validateRow(row, today);
+    const { date, time } = row.dateTime;
+    const contentHash = createNameUuid(JSON.stringify([format, date, time, row.content]), FINGERPRINT_NAMESPACE);
+    if (contentHashes.has(contentHash)) {
+      repeatedRowCount++;
+      return;
+    }
+    contentHashes.add(contentHash);
+    // A row of our own CSV that was copied and then edited has the identity of its original, but is another entry.
+    const { id, fingerprint = contentHash } = rowsByFingerprint.has(row.fingerprint ?? '') ? {} : row;
+    rowsByFingerprint.set(fingerprint, { ...row, id, fingerprint });
+  }
+
+  async function addRows<T extends { lineNumber: number }>(
+    items: readonly T[],
+    readItem: (item: T) => ImportRow | null,
+    reportItemProgress: ReportProgress,
+  ): Promise<void> {
+    for (const [index, item] of items.entries()) {
+      if (index % ROWS_PER_PROGRESS_REPORT === 0) await reportItemProgress(index / items.length);
+      try {
+        addRow(readItem(item));
+      } catch (error) {
+        if (!(error instanceof RowError)) throw error;
+        problems.push({ lineNumber: item.lineNumber, code: error.code, value: error.value });
+      }
+    }
+  }
+
+  function readRow(row: CsvRow): ImportRow | null {
+    // An unquoted delimiter shifts every later cell into the wrong column.
+    const hasExtraCells = header.length > 0 && row.cells.slice(header.length).some((cell) => cell.trim() !== '');
+    if (hasExtraCells) throw new RowError('extraCells');
+    return reader.readRow(row, options.dateOrder ?? order);
+  }
+
+  await addRows(table.rows, readRow, reportProgress);
+  await addRows(
+    reader.listCombinedRows?.() ?? [],
+    (row) => row,
+    () => reportProgress(1),
+  );
+  return {
+    rows: [...rowsByFingerprint.values()],
+    repeatedRowCount,
+    problems: problems.sort((first, second) => first.lineNumber - second.lineNumber),
+    omittedCounts: reader.omittedCounts ?? new Map(),
+    dateOrderQuestion: question,
+    ratingColumns,
+    ratingColumn,
+  };
+}
