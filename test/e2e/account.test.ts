@@ -117,6 +117,7 @@ it('moves a diary to a second phone with a code sent by SMTP, signs out, and del
   await expect(newPage.getByRole('dialog')).toContainText('will be stored on the server');
   await pressButton(newPage, 'Sign in and combine');
   await expect(newPage.getByTestId('sync-status')).toContainText('Your logs are synced');
+  await expect(newPage.getByTestId('toast')).toContainText('Sync is on for your account');
   await pressButton(newPage, 'Delete account');
   await expect(newPage.getByRole('dialog')).toContainText('Billing continues until you cancel');
   await newPage.getByTestId('dialog-cancel').click();
@@ -139,5 +140,6 @@ it('moves a diary to a second phone with a code sent by SMTP, signs out, and del
   await submitCode(oldPage, await requestCode(oldPage, 'ada@example.com'));
   await expect(oldPage.getByRole('status')).toContainText('have been deleted');
   await bringToForeground(newPage);
+  await expect(newPage.getByTestId('toast')).toContainText('Your account was deleted');
   await expect(newPage.getByTestId('onboarding-continue')).toBeVisible();
 });

@@ -2,7 +2,7 @@ export const account = {
   title: 'Account and sync',
   status: {
     phoneOnly: 'Logs are on this phone only',
-    phoneOnlyDetail: 'They are part of your phone’s own backup, if that is on. Nothing you log is sent to our server.',
+    phoneOnlyDetail: 'They are part of your phone’s own backup, if that is on. They are not stored on our server.',
     withdrawalPending: 'Sync is off',
     withdrawalPendingDetail: 'The server’s copy of your logs will be deleted as soon as this phone connects.',
     synced: 'Your logs are synced',
@@ -18,6 +18,11 @@ export const account = {
     failed: 'The last sync did not finish. Your logs are saved on this phone, and the app keeps trying.',
     syncNow: 'Sync now',
     signInAgain: 'Sign in again to sync with your account',
+  },
+  remoteChange: {
+    consentOn: 'Sync is on for your account, so your logs are stored on the server. You can change this in Settings.',
+    consentOff: 'Sync was turned off for your account. Your logs stay on this phone.',
+    deleted: 'Your account was deleted, so its data was cleared from this phone.',
   },
   rejected: {
     title_one: '{{count, number}} log could not be synced',

@@ -5,7 +5,7 @@ export const account: Translation<typeof en.account> = {
   title: 'アカウントと同期',
   status: {
     phoneOnly: '記録はこの端末だけに保存中',
-    phoneOnlyDetail: '端末のバックアップがオンなら、そこに含まれます。記録がサーバーに送られることはありません。',
+    phoneOnlyDetail: '端末のバックアップがオンなら、そこに含まれます。サーバーには保存されません。',
     withdrawalPending: '同期はオフです',
     withdrawalPendingDetail: 'サーバー上の記録は、この端末が接続しだい削除されます。',
     synced: '記録は同期済みです',
@@ -20,6 +20,11 @@ export const account: Translation<typeof en.account> = {
     failed: '前回の同期は完了しませんでした。記録はこの端末に保存されていて、自動で再試行します。',
     syncNow: '今すぐ同期',
     signInAgain: '同期するには、もう一度サインインしてください',
+  },
+  remoteChange: {
+    consentOn: 'このアカウントは同期がオンのため、記録はサーバーに保存されます。「設定」で変更できます。',
+    consentOff: 'アカウントの同期がオフになりました。記録はこの端末に残ります。',
+    deleted: 'アカウントが削除されたため、この端末のデータを消去しました。',
   },
   rejected: {
     title_other: '{{count, number}}件の記録を同期できませんでした',
@@ -55,7 +60,7 @@ export const account: Translation<typeof en.account> = {
     verify: '続ける',
     resend: 'コードを再送信',
     useOtherEmail: '別のアドレスを使う',
-    mergeTitle: 'このアカウントにサインインしますか？',
+    mergeTitle: 'サインインしますか？',
     mergeMessage:
       '{{email}} のアカウントがすでにあります。記録、地点、サブスクリプションを、この端末のものと1つにまとめます。記録は削除されません。',
     mergeConsent: 'この端末を含め、このアカウントを使うすべての端末の記録がサーバーに保存されます。',
@@ -77,7 +82,7 @@ export const account: Translation<typeof en.account> = {
   },
   signOut: {
     label: 'サインアウト',
-    title: 'サインアウトして、この端末のデータを消去しますか？',
+    title: 'この端末のデータを消去しますか？',
     message: 'アカウントはサーバーに残ります。{{email}} でサインインすると、また使えます。',
     localOnly: '次のデータはこの端末にしかないため、失われます。残すには、先にバックアップを保存してください。',
     logs_other: '記録 {{count, number}}件',
