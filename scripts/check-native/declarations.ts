@@ -25,7 +25,8 @@ const REQUIRED_DECLARATIONS: Record<string, Record<string, string[]>> = {
     [INFO_PLIST]: ['<string>fetch</string>', 'com.transistorsoft.fetch'],
     [MANIFEST]: ['android.permission.RECEIVE_BOOT_COMPLETED'],
   },
-  'react-native-share': { [INFO_PLIST]: ['NSPhotoLibraryAddUsageDescription'] },
+  // The library links PHPhotoLibrary, so App Store Connect rejects an upload without the second key.
+  'react-native-share': { [INFO_PLIST]: ['NSPhotoLibraryAddUsageDescription', 'NSPhotoLibraryUsageDescription'] },
   'fetch(': { [MANIFEST]: ['android.permission.INTERNET'] },
   SleepSession: { [MANIFEST]: ['android.permission.health.READ_SLEEP'] },
   HeartRateVariabilityRmssd: { [MANIFEST]: ['android.permission.health.READ_HEART_RATE_VARIABILITY'] },
