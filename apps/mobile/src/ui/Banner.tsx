@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, spacing, TONE_COLORS, useTheme, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps extends Omit<ViewProps, 'style'> {
   icon: LucideIcon;
@@ -16,6 +17,7 @@ interface BannerProps extends Omit<ViewProps, 'style'> {
 export function Banner({ icon, message, title, tone = 'neutral', children, ...props }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  useAnnouncement(props.role === 'alert' ? message : undefined);
   return (
     <View {...props} style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon icon={icon} color={foreground} />

@@ -4,8 +4,10 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { MIN_TOUCH_TARGET, radius, spacing, typography, useTheme } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <View role="alert" style={styles.error}>

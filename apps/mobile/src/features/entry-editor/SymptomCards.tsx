@@ -3,10 +3,9 @@ import { getWarningLevel } from '@pressure-log/core/warning-signs';
 import intersection from 'lodash/intersection';
 import xor from 'lodash/xor';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { Banner, Button, Card, Chip, WrapRow } from '../../ui';
 
 /** Leaves room for the medicines on the first screenful. */
@@ -68,18 +67,14 @@ export function WarningSymptomsCard(): ReactNode {
 export function WarningNotice(): ReactNode {
   const { t } = useTranslation();
   const level = getWarningLevel(useWatch<EntryDraft, 'symptoms'>({ name: 'symptoms' }));
-  const message = level === 'none' ? null : t(`warning.editorNotice.${level}`);
-  useEffect(() => {
-    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-  if (message === null) return null;
+  if (level === 'none') return null;
   return (
     <Banner
       role="alert"
       testID={`editor-${level}`}
       icon={TriangleAlert}
       tone={level === 'emergency' ? 'danger' : 'caution'}
-      message={message}
+      message={t(`warning.editorNotice.${level}`)}
     />
   );
 }
