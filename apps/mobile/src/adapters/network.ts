@@ -1,11 +1,11 @@
-import NetInfo from '@react-native-community/netinfo';
+import type NetInfo from '@react-native-community/netinfo';
 import type { Network } from '../interfaces/network';
 
-export function createNetwork(): Network {
+export function createNetwork(netInfo: typeof NetInfo): Network {
   // The default reachability probe contacts Google.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
+  netInfo.configure({ reachabilityShouldRun: () => false });
   return {
     fetch: (url, options) => fetch(url, options),
-    subscribe: (listener) => NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    subscribe: (listener) => netInfo.addEventListener((state) => listener(state.isConnected !== false)),
   };
 }

@@ -1,14 +1,18 @@
-import { Platform } from 'react-native';
-import { Notifications as NotificationLibrary } from 'react-native-notifications';
-import { checkNotifications, openSettings, requestNotifications, RESULTS } from 'react-native-permissions';
+import type { PushPlatform } from '@pressure-log/core/alerts';
+import type { Notifications as NotificationLibrary } from 'react-native-notifications';
+import type * as Permissions from 'react-native-permissions';
 import type { Notifications } from '../interfaces/notifications';
 import { createPushClient } from './push-client';
 
-export function createNotifications(): Notifications {
+export function createNotifications(
+  library: typeof NotificationLibrary,
+  permissions: typeof Permissions,
+  platform: PushPlatform,
+): Notifications {
   return {
-    ...createPushClient(NotificationLibrary, Platform.OS === 'ios' ? 'ios' : 'android'),
-    hasPermission: async () => (await checkNotifications()).status === RESULTS.GRANTED,
-    requestPermission: async () => (await requestNotifications(['alert', 'sound'])).status === RESULTS.GRANTED,
-    openSettings: () => openSettings('notifications'),
+    ...createPushClient(library, platform),
+    hasPermission: async () => (await permissions.checkNotifications()).status === 'granted',
+    requestPermission: async () => (await permissions.requestNotifications(['alert', 'sound'])).status === 'granted',
+    openSettings: () => permissions.openSettings('notifications'),
   };
 }

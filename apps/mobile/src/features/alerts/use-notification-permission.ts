@@ -17,7 +17,8 @@ export function useNotificationPermission(): boolean | undefined {
     async queryFn() {
       if (deviceValues.getValue(HAS_REQUESTED_PERMISSION)) return adapters.notifications.hasPermission();
       const isGranted = await adapters.notifications.requestPermission();
-      await deviceValues.setValue(HAS_REQUESTED_PERMISSION, true);
+      // A failed write only repeats the request, and must not disable alerts.
+      await deviceValues.setValue(HAS_REQUESTED_PERMISSION, true).catch(() => {});
       return isGranted;
     },
     networkMode: 'always',

@@ -9,7 +9,7 @@ export type RouteAfterOnboarding = z.infer<typeof routeSchema>;
 
 /** These routes exist only once Onboarding is complete, so the choice waits here until then. */
 export const ROUTE_AFTER_ONBOARDING: StoredValue<RouteAfterOnboarding> = {
-  store: 'deviceValues',
+  store: 'preferences',
   key: 'routeAfterOnboarding',
   schema: routeSchema,
   defaultValue: null,

@@ -19,7 +19,7 @@ interface Onboarding {
 
 export function useOnboarding(): Onboarding {
   const services = useServices();
-  const { adapters, deviceValues, diary, preferences, session } = services;
+  const { adapters, diary, preferences, session } = services;
   const navigation = useRootNavigation();
   const reportWriteFailure = useReportWriteFailure();
   const [step, setStep] = useState<'permission' | 'position' | null>(null);
@@ -53,7 +53,7 @@ export function useOnboarding(): Onboarding {
     submitChoices({ hasConsent, nextRoute }) {
       setStep('permission');
       reportWriteFailure(
-        Promise.all([session.setConsent(hasConsent), deviceValues.setValue(ROUTE_AFTER_ONBOARDING, nextRoute)])
+        Promise.all([session.setConsent(hasConsent), preferences.setValue(ROUTE_AFTER_ONBOARDING, nextRoute)])
           .then(locateDevice)
           .finally(() => setStep(null)),
       );
