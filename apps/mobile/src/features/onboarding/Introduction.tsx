@@ -4,12 +4,13 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, radius, spacing, Text, useTheme } from '../../ui';
 import { Illustration } from './Illustration';
 
-/** Window heights in points. On a shorter screen these parts would push the notice and the consent out of view. */
-const MIN_HEIGHT_FOR_FEATURES = 700;
-const MIN_HEIGHT_FOR_ILLUSTRATION = 840;
+/** Heights in points. On a shorter screen these parts would push the notice and the consent out of view. */
+const MIN_HEIGHT_FOR_FEATURES = 670;
+const MIN_HEIGHT_FOR_ILLUSTRATION = 760;
 
 const FEATURES = [
   { name: 'alerts', icon: Bell },
@@ -21,10 +22,12 @@ export function Introduction(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
-  const features = height / fontScale >= MIN_HEIGHT_FOR_FEATURES ? FEATURES : [];
+  const insets = useSafeAreaInsets();
+  const usableHeight = (height - insets.top - insets.bottom) / fontScale;
+  const features = usableHeight >= MIN_HEIGHT_FOR_FEATURES ? FEATURES : [];
   return (
     <View style={styles.container}>
-      {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && <Illustration />}
+      {usableHeight >= MIN_HEIGHT_FOR_ILLUSTRATION && <Illustration />}
       <View style={styles.heading}>
         <Text role="heading" variant="largeTitle">
           {t('common.appName')}
@@ -47,6 +50,6 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingHorizontal: spacing.sm },
   heading: { gap: spacing.xs, paddingVertical: spacing.sm },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  iconCircle: { padding: spacing.sm + 2, borderRadius: radius.round },
+  iconCircle: { padding: spacing.sm, borderRadius: radius.round },
   featureText: { flex: 1 },
 });

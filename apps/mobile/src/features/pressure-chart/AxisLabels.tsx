@@ -37,12 +37,14 @@ export const AxisLabels = memo(function AxisLabels({ plot }: { plot: Plot }): Re
   const timeLabelWidth = TIME_LABEL_WIDTH * fontScale + spacing.sm;
   const gutterStyle = { left: -PRESSURE_LABEL_WIDTH * fontScale };
   const halfLineHeight = (typography.caption.lineHeight * fontScale) / 2;
+  // A label at the very top would touch the unit.
+  const pressureTicks = plot.pressureAxis.ticks.filter(({ level }) => (1 - level) * height >= halfLineHeight / 2);
   return (
     <View aria-hidden style={styles.overlay}>
       <ChartLabel align="left" style={[gutterStyle, { top: -LABEL_ROW_HEIGHT * fontScale }]}>
         {plot.unit}
       </ChartLabel>
-      {plot.pressureAxis.ticks.map(({ label, level }) => (
+      {pressureTicks.map(({ label, level }) => (
         <ChartLabel key={label} align="left" style={[gutterStyle, { top: (1 - level) * height - halfLineHeight }]}>
           {label}
         </ChartLabel>

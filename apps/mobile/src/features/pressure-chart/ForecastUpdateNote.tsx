@@ -17,14 +17,10 @@ export function ForecastUpdateNote({ forecast }: { forecast: Forecast }): ReactN
     date === today
       ? formatTime(time)
       : t('graph.dateTime', { date: formatDate(date, 'monthDay'), time: formatTime(time) });
-  const parts = [
-    !isOnline && t('today.offline'),
-    isStale && t('today.outOfDate'),
-    t('today.updated', { time: updateTime }),
-  ];
+  const status = [!isOnline && t('today.offline'), isStale && t('today.outOfDate')].filter(Boolean).join(' · ');
   return (
     <Text testID="forecast-updated" variant="caption" color={isStale ? 'caution' : 'secondaryText'}>
-      {parts.filter(Boolean).join(' · ')}
+      {[status, t('today.updated', { time: updateTime })].filter(Boolean).join(isStale ? '\n' : ' · ')}
     </Text>
   );
 }

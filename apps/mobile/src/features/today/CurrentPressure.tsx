@@ -32,7 +32,7 @@ export function CurrentPressure({ forecast }: { forecast: Forecast }): ReactNode
           <Text
             testID="current-pressure"
             variant="display"
-            color={isStale ? 'outline' : 'text'}
+            color={isStale ? 'secondaryText' : 'text'}
             maxFontSizeMultiplier={1.4}
           >
             {formatPressureValue(tenths)}

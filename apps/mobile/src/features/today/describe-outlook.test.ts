@@ -40,7 +40,7 @@ it.each([
 it('names the usual daily dip', () => {
   expect(describeOutlook({ ...NO_DROP, dailyDip: createDrop(22) }, createContext())).toEqual({
     headline: 'No unusual drop expected in the next 48 hours',
-    notes: ['The fall of 6.2 hPa tomorrow, 10:00–16:00, is the usual daily dip.'],
+    notes: ['The usual daily dip: 6.2 hPa tomorrow, 10:00–16:00.'],
   });
 });
 

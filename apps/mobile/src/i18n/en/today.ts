@@ -17,7 +17,7 @@ export const today = {
     earlierDrop: 'Pressure fell {{size}} earlier today, {{start}}–{{end}}.',
     overnightDrop: 'Pressure fell {{size}} overnight, {{start}}–{{end}}.',
     unknown: 'No forecast for the next few hours',
-    dailyDip: 'The fall of {{size}} {{day}}, {{start}}–{{end}}, is the usual daily dip.',
+    dailyDip: 'The usual daily dip: {{size}} {{day}}, {{start}}–{{end}}.',
     today: 'today',
     tomorrow: 'tomorrow',
     onDate: 'on {{date}}',
