@@ -1,6 +1,6 @@
 import { createServer as createViteServer } from 'vite';
 import { z } from 'zod';
-import { parseEnvironment, portSchema } from '../apps/server/src/config';
+import { parseEnvironment, portSchema, StartupError } from '../apps/server/src/config';
 import { createLogger } from '../apps/server/src/logger';
 import { runProcess } from '../apps/server/src/process';
 import { loadDatabaseUrl } from './server/database';
@@ -18,9 +18,12 @@ await runProcess(async () => {
   });
   const webServer = await createViteServer({
     ...createViteConfig('development'),
-    server: { host: '127.0.0.1', port: WEB_PORT, proxy: createApiProxy(server.url) },
+    // The browser stores the diary per origin, so falling back to another port would show an empty one.
+    server: { host: '127.0.0.1', port: WEB_PORT, strictPort: true, proxy: createApiProxy(server.url) },
   });
-  await webServer.listen();
+  await webServer.listen().catch((error: Error) => {
+    throw new StartupError(`Cannot serve the app: ${error.message}. Set WEB_PORT to another value.`);
+  });
   console.log(`Pressure Log is running: ${webServer.resolvedUrls?.local[0]}\nAPI: ${server.url}`);
   return {
     async close() {

@@ -2,6 +2,7 @@ import { createServer, type Server, type ServerDependencies } from '../../apps/s
 import { readServerConfig, type Environment } from '../../apps/server/src/config';
 import { openDatabase } from '../../apps/server/src/database/connection';
 import type { AdapterContext } from '../../apps/server/src/feature';
+import { startListening } from '../../apps/server/src/http/listen';
 import { startJobRunner } from '../../apps/server/src/jobs';
 import type { Logger } from '../../apps/server/src/logger';
 import { AdjustableClock } from '../adjustable-clock';
@@ -59,7 +60,7 @@ export async function startDevServer({
   const server = await createServer(dependencies);
   for (const standIn of [accounts, billing, push, weather]) standIn.registerRoutes(server.app);
   registerTimeControlRoutes(server, context);
-  const url = await server.app.listen({ host: '127.0.0.1', port: config.port });
+  const url = await startListening(server.app, '127.0.0.1', config.port);
   const jobRunner = await startJobRunner(context, {
     jobHandlers: server.jobHandlers,
     recurringTasks: isScheduleEnabled ? server.recurringTasks : [],

@@ -7,6 +7,7 @@ import { createExportsFeature } from './exports';
 import type { BaseDependencies, HttpApp, RecurringTask } from './feature';
 import { createGeocodingFeature } from './geocoding';
 import { createHttpApp } from './http/create-http-app';
+import { createMonitoringFeature } from './monitoring';
 import { createPushFeature, type PushDependencies } from './push';
 import { createSyncFeature } from './sync';
 import { createWeatherFeature, type WeatherDependencies } from './weather';
@@ -30,6 +31,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const metricsRegistry = new Registry();
   const context = { ...dependencies, metricsRegistry, authenticateRequest: createAuthenticator(dependencies) };
   const features = [
+    createMonitoringFeature(context),
     createSyncFeature(context),
     createGeocodingFeature(context),
     createBillingFeature(context),

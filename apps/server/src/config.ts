@@ -52,6 +52,8 @@ const serverConfigSchema = z
     JWT_SECRET: z.string().min(32),
     HOST: z.string().default('0.0.0.0'),
     PORT: portSchema.default(3000),
+    METRICS_HOST: z.string().default('127.0.0.1'),
+    METRICS_PORT: portSchema.default(9464),
     RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(600),
     TRUSTED_PROXIES: addressListSchema.default([]),
   })
@@ -60,6 +62,8 @@ const serverConfigSchema = z
     jwtSecret: variables.JWT_SECRET,
     host: variables.HOST,
     port: variables.PORT,
+    metricsHost: variables.METRICS_HOST,
+    metricsPort: variables.METRICS_PORT,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     /** The peers whose X-Forwarded-For header identifies the client. */
     trustedProxies: variables.TRUSTED_PROXIES,

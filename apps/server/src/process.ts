@@ -1,5 +1,13 @@
 import { StartupError } from './config';
 
+/** Below the 30 seconds after which orchestrators commonly send SIGKILL. */
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+
+function exitWithMessage(message: string): never {
+  process.stderr.write(`${message}\n`);
+  process.exit(1);
+}
+
 /** Runs `start`, and stops what it started on SIGINT or SIGTERM. */
 export async function runProcess(start: () => Promise<{ close: () => Promise<void> }>): Promise<void> {
   try {
@@ -7,12 +15,12 @@ export async function runProcess(start: () => Promise<{ close: () => Promise<voi
     let closing: Promise<never> | undefined;
     for (const signal of ['SIGINT', 'SIGTERM']) {
       process.on(signal, () => {
+        setTimeout(exitWithMessage, SHUTDOWN_TIMEOUT_MS, `Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms.`);
         closing ??= close().then(() => process.exit(0));
       });
     }
   } catch (error) {
     if (!(error instanceof StartupError)) throw error;
-    process.stderr.write(`${error.message}\n`);
-    process.exit(1);
+    exitWithMessage(error.message);
   }
 }

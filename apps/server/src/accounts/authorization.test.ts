@@ -13,6 +13,7 @@ const OWNER_RECEIPT = formatFakeReceipt({ subscriptionId: 'subscription', purcha
 
 const PUBLIC_ROUTES = [
   'GET /health',
+  'GET /ready',
   'GET /openapi.json',
   'GET /weather/pressure',
   'GET /geocoding/search',

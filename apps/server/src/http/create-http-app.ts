@@ -1,6 +1,5 @@
 import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
-import { sql } from 'drizzle-orm';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyReply, type FastifyRequest } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -8,7 +7,6 @@ import {
   validatorCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import { z } from 'zod';
 import type { FeatureContext, HttpApp } from '../feature';
 import { handleError, HttpError } from './errors';
 import { registerRateLimits } from './rate-limits';
@@ -16,7 +14,6 @@ import { registerRateLimits } from './rate-limits';
 /** A route that takes a larger body sets its own `bodyLimit`. */
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 180_000;
-const HEALTH_TIMEOUT_MS = 5000;
 
 /** Logs one line per request, with the route pattern and never the URL, whose query holds coordinates. */
 class RequestLogController extends LogController {
@@ -44,12 +41,7 @@ function closeConnectionsOnShutdown(app: HttpApp): void {
   });
 }
 
-export async function createHttpApp({
-  authenticateRequest,
-  config,
-  database,
-  logger,
-}: FeatureContext): Promise<HttpApp> {
+export async function createHttpApp({ authenticateRequest, config, logger }: FeatureContext): Promise<HttpApp> {
   const loggerInstance: FastifyBaseLogger = logger;
   const app = fastify({
     loggerInstance,
@@ -84,15 +76,5 @@ export async function createHttpApp({
     },
   });
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
-  app.route({
-    method: 'GET',
-    url: '/health',
-    handlerTimeout: HEALTH_TIMEOUT_MS,
-    schema: { summary: 'Check the server and its database', response: { 200: z.object({ status: z.literal('ok') }) } },
-    async handler() {
-      await database.execute(sql`select 1`);
-      return { status: 'ok' as const };
-    },
-  });
   return app;
 }

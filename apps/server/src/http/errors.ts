@@ -17,15 +17,21 @@ export class HttpError extends Error {
 /** Socket errors, and the SQLSTATEs of a server that is starting, stopping, full, read-only or refusing this client. */
 const UNAVAILABLE_CODE_PATTERN =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|(08|28|53)...|57P..|25006|3D000|55000)$/;
-/** pg reports a lost connection and a connection timeout without a code. */
+/** The SQLSTATEs of a lock timeout, a statement timeout, an idle transaction timeout and a deadlock. */
+const CONTENTION_CODES = ['55P03', '57014', '25P03', '40P01'];
+/** pg reports a lost connection and its own timeouts without a code. */
 const UNAVAILABLE_MESSAGE_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|Query read timeout)/;
 
 function isUnavailabilityError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
-  const { code = '', message, cause } = error as NodeJS.ErrnoException;
+  const { code = '', message, cause, syscall } = error as NodeJS.ErrnoException;
   return (
-    UNAVAILABLE_CODE_PATTERN.test(code) || UNAVAILABLE_MESSAGE_PATTERN.test(message) || isUnavailabilityError(cause)
+    syscall === 'connect' ||
+    UNAVAILABLE_CODE_PATTERN.test(code) ||
+    CONTENTION_CODES.includes(code) ||
+    UNAVAILABLE_MESSAGE_PATTERN.test(message) ||
+    isUnavailabilityError(cause)
   );
 }
 

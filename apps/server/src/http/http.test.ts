@@ -31,7 +31,7 @@ describe('rate limits', () => {
     const response = await server.app.inject({ url: '/openapi.json', remoteAddress });
     expect([response.statusCode, response.json().code]).toEqual([429, 'rate_limited']);
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
-    for (const url of ['/health', '/dev/clock'])
+    for (const url of ['/health', '/ready', '/dev/clock'])
       expect((await server.app.inject({ url, remoteAddress })).statusCode).toBe(200);
   });
 
@@ -79,7 +79,7 @@ it('answers 503 while the database refuses connections, and recovers', async () 
   const admin = new pg.Client(replaceDatabaseName(server.databaseUrl, 'postgres'));
   await admin.connect();
   const sendRequests = () =>
-    Promise.all([server.sendRequest('GET', '/health'), server.sendRequest('POST', '/sync', { accessToken, body: {} })]);
+    Promise.all([server.sendRequest('GET', '/ready'), server.sendRequest('POST', '/sync', { accessToken, body: {} })]);
   try {
     await admin.query(`alter database ${databaseName} allow_connections false`);
     await admin.query('select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = $1', [

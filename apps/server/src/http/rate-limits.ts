@@ -5,7 +5,7 @@ import type { HttpApp } from '../feature';
 import { HttpError } from './errors';
 
 const STRICT_LIMIT_DIVISOR = 30;
-const EXEMPT_ROUTE_PATTERN = /^\/(health$|dev\/)/;
+const EXEMPT_ROUTE_PATTERN = /^\/(health$|ready$|dev\/)/;
 
 /** The limit of a route that creates an account or sends an email. Each such route has its own counter. */
 export function createStrictRateLimit({ rateLimitPerMinute }: ServerConfig): RateLimitOptions {
