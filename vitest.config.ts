@@ -17,7 +17,16 @@ export default defineConfig({
           ...sharedOptions,
           name: 'node',
           include: ['{packages,apps,dev,scripts,test}/**/*.test.ts'],
-          exclude: ['**/node_modules/**', 'test/{e2e,reference}/**'],
+          exclude: ['**/node_modules/**', 'test/{e2e,faults,reference}/**'],
+        },
+      },
+      {
+        test: {
+          ...sharedOptions,
+          name: 'faults',
+          include: ['test/faults/**/*.test.ts'],
+          globalSetup: 'test/faults/build-server.ts',
+          expect: { poll: { timeout: 60_000, interval: 100 } },
         },
       },
       { test: { ...browserOptions, name: 'e2e', include: ['test/e2e/**/*.test.ts'] } },

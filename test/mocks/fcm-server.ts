@@ -46,6 +46,7 @@ export async function startFcmServer() {
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
 
   const mock = {
+    url,
     messages: [],
     getReply: () => ({ status: 200, body: { name: 'projects/pressure-log/messages/1' } }),
     senderOptions: {

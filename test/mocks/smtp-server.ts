@@ -15,6 +15,7 @@ export async function startSmtpServer() {
       callback(address.endsWith('@refused.example') ? new Error(`Unknown recipient ${address}`) : undefined),
     async onData(stream, { envelope }, callback) {
       const [headers, ...paragraphs] = (await text(stream)).split('\r\n\r\n');
+      if (mock.isStalled) return;
       const encoding = headers.includes('Content-Transfer-Encoding: base64') ? 'base64' : 'utf8';
       const body = Buffer.from(paragraphs.join('\n\n'), encoding).toString();
       messages.push({ recipients: envelope.rcptTo.map(({ address }) => address), headers, body });
@@ -22,8 +23,10 @@ export async function startSmtpServer() {
     },
   });
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
-  return {
+  const mock = {
     messages,
+    /** If true, a message gets no reply. */
+    isStalled: false,
     environment: {
       SMTP_URL: `smtp://mailer:${encodeURIComponent(PASSWORD)}@127.0.0.1:${server.server.address().port}`,
       SMTP_FROM: 'Pressure Log <codes@example.com>',
@@ -31,4 +34,5 @@ export async function startSmtpServer() {
     readLatestCode: () => messages.at(-1).body.match(/\d{8}/)[0],
     close: () => new Promise((resolve) => server.close(resolve)),
   };
+  return mock;
 }
