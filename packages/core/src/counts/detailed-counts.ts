@@ -13,7 +13,7 @@ export interface BinnedDayCount extends DayCount {
 }
 
 /** These carry no verdict: testing many small groups would find differences by chance. */
-export interface DetailedCounts {
+interface DetailedCounts {
   dropBins: BinnedDayCount[];
   riseDays: DayCount;
   nonRiseDays: DayCount;

@@ -18,7 +18,7 @@ export interface DailyMean {
   dayCount: number;
 }
 
-export interface HeadacheCount {
+interface HeadacheCount {
   headacheCount: number;
   dayCount: number;
 }

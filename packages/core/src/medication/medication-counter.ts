@@ -11,7 +11,7 @@ import {
 const PRIOR_BLOCK_INDEXES = [1, 2, 3];
 const COMBINED_USE_DAYS = 10;
 
-export interface MedicationGroupUse {
+interface MedicationGroupUse {
   group: LimitedMedicationGroup;
   /** Distinct days with a dose in the current block. */
   dayCount: number;

@@ -38,7 +38,7 @@ export interface Frequency<T> {
   dayCount: number;
 }
 
-export interface MedicationSummary {
+interface MedicationSummary {
   dayCount: number;
   /** Medicine names, most frequent first. Names that `foldMedicineName` makes equal are one medicine. */
   medicines: Frequency<string>[];
