@@ -46,6 +46,8 @@ export function createSyncFeature(context: FeatureContext): ServerFeature {
           body: syncRequestSchema,
           response: { 200: syncResponseSchema, 413: apiErrorSchema },
         },
+        // Records are validated when they are pushed; the default serializer would validate each page again.
+        serializerCompiler: () => JSON.stringify,
         handler(request) {
           if (request.body.records.length > MAX_SYNC_RECORD_COUNT) {
             throw new HttpError(413, 'too_many_records', `records holds more than ${MAX_SYNC_RECORD_COUNT} items`);

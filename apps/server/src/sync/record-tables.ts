@@ -119,17 +119,13 @@ export async function writeRecords(
   }
 
   if (entryRows.length > 0) {
-    await transaction
-      .insert(entries)
-      .values(entryRows)
-      .onConflictDoUpdate({
-        target: [entries.id, entries.accountId],
-        set: {
-          version: sql`excluded.version`,
-          fields: sql`excluded.fields`,
-          fieldTimestamps: sql`excluded.field_timestamps`,
-        },
-      });
+    // One JSON parameter, because building a statement with a parameter per value takes a quarter of a page's CPU time.
+    await transaction.execute(sql`
+      insert into ${entries} (account_id, id, version, fields, field_timestamps)
+      select * from jsonb_to_recordset(${JSON.stringify(entryRows)})
+        as ("accountId" uuid, id uuid, version bigint, fields jsonb, "fieldTimestamps" jsonb)
+      on conflict (id, account_id) do update
+        set version = excluded.version, fields = excluded.fields, field_timestamps = excluded.field_timestamps`);
   }
   if (tombstoneRows.length > 0) {
     await transaction.insert(tombstones).values(tombstoneRows);

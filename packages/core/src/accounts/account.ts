@@ -11,7 +11,6 @@ export const refreshRequestSchema = z.strictObject({ refreshToken: z.string().mi
 
 /** `consentChangedAt` orders the choices of several phones. It is 0 until the first choice. */
 export const consentSchema = z.object({ consentGiven: z.boolean(), consentChangedAt: instantSchema });
-export type Consent = z.infer<typeof consentSchema>;
 
 export const accountStateSchema = consentSchema.extend({
   id: idSchema,
