@@ -6,21 +6,25 @@ function getPosition(): Promise<Coordinates> {
     navigator.geolocation.getCurrentPosition(
       ({ coords }) => resolve({ lat: coords.latitude, lon: coords.longitude }),
       reject,
-      // Chromium reports an emulated position once, so a request for a newer one that follows directly never resolves.
-      { maximumAge: 5000 },
     );
   });
 }
 
-/** Uses the geolocation of the browser, which prompts at the first request for a position. */
+async function hasPermission(): Promise<boolean> {
+  return (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted';
+}
+
+/** A browser prompts at the first request for a position. */
+async function requestPermission(): Promise<boolean> {
+  // With an emulated position, Chromium may never answer a request that directly follows another.
+  if (await hasPermission()) return true;
+  return getPosition().then(
+    () => true,
+    (error: GeolocationPositionError) => error.code !== error.PERMISSION_DENIED,
+  );
+}
+
+/** Uses the geolocation of the browser. */
 export function createFakeGeolocation(): Geolocation {
-  return {
-    hasPermission: async () => (await navigator.permissions.query({ name: 'geolocation' })).state === 'granted',
-    requestPermission: () =>
-      getPosition().then(
-        () => true,
-        (error: GeolocationPositionError) => error.code !== error.PERMISSION_DENIED,
-      ),
-    getPosition,
-  };
+  return { hasPermission, requestPermission, getPosition };
 }
