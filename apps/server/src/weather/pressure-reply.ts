@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
-import type { GridCell } from '@pressure-log/core/pressure';
+import type { GridCell, PressureSeries } from '@pressure-log/core/pressure';
 import { fromEpochDay, HOURS_PER_DAY } from '@pressure-log/core/time';
 import type { PressureResponse } from '@pressure-log/core/weather';
+import { LRUCache } from 'lru-cache';
 import type { CellWeather } from './weather-source';
 
 const compressBody = promisify(gzip);
@@ -16,14 +17,22 @@ export interface PressureReply {
   etag: string;
 }
 
+function listTimes({ startHour, tenths }: PressureSeries): string[] {
+  const length = tenths.length / HOURS_PER_DAY;
+  const dates = Array.from({ length }, (_, index) => fromEpochDay(startHour / HOURS_PER_DAY + index));
+  return dates.flatMap((date) => HOUR_SUFFIXES.map((suffix) => date + suffix));
+}
+
+/** Nearly all requests of a day ask for the same range, and formatting it costs as much as decoding a cell. */
+const timesCache = new LRUCache<string, string[], PressureSeries>({
+  max: 8,
+  memoMethod: (_key, _staleValue, { context }) => listTimes(context),
+});
+
 /** @param weather Its series must consist of whole UTC days. */
 export async function encodePressureReply(cell: GridCell, weather: CellWeather): Promise<PressureReply> {
   const { startHour, tenths } = weather.series;
-  const time: string[] = [];
-  for (let epochDay = startHour / HOURS_PER_DAY; time.length < tenths.length; epochDay++) {
-    const date = fromEpochDay(epochDay);
-    for (const suffix of HOUR_SUFFIXES) time.push(date + suffix);
-  }
+  const time = timesCache.memo(`${startHour} ${tenths.length}`, { context: weather.series });
   const body = JSON.stringify({
     cell,
     elevationMeters: weather.elevationMeters,

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { CHANGE_WINDOW_HOURS } from '@pressure-log/core/pressure';
 import { HOURS_PER_DAY } from '@pressure-log/core/time';
 import { and, eq, gte, inArray } from 'drizzle-orm';
@@ -7,6 +8,7 @@ import type { Transaction } from '../../database/connection';
 import { weatherForecast, weatherHours, weatherRuns } from '../../database/schema/weather';
 import { readDay, writeDay } from '../archive/day-store';
 import type { GlobalField } from '../archive/global-field';
+import { encodeDay } from '../archive/tile-codec';
 import { GFS_RUN_INTERVAL_HOURS } from '../download/models';
 import type { ModelRun } from './model-run';
 import { spliceForecast, spliceHistory, type Timeline } from './timeline';
@@ -37,16 +39,38 @@ async function readTimeline(transaction: Transaction, startDay: number): Promise
   );
 }
 
-async function writeTimelineDay(transaction: Transaction, timeline: Timeline, epochDay: number): Promise<void> {
-  const epochHours = Array.from({ length: HOURS_PER_DAY }, (_, index) => epochDay * HOURS_PER_DAY + index);
+function listDayHours(epochDay: number): number[] {
+  return Array.from({ length: HOURS_PER_DAY }, (_, index) => epochDay * HOURS_PER_DAY + index);
+}
+
+/** Returns no tiles for a day without any hour. */
+async function encodeTimelineDay(timeline: Timeline, epochDay: number): Promise<Buffer[]> {
   const fields: (GlobalField | null)[] = [];
-  const rows: (typeof weatherHours.$inferInsert)[] = [];
-  for (const epochHour of epochHours) {
-    const hour = timeline.get(epochHour);
-    fields.push((await hour?.loadTenths()) ?? null);
-    if (hour !== undefined) rows.push({ epochHour, terrainId: hour.terrainId });
+  for (const epochHour of listDayHours(epochDay)) {
+    // Lets the write of the previous day proceed.
+    await yieldToEventLoop();
+    fields.push((await timeline.get(epochHour)?.loadTenths()) ?? null);
   }
-  await writeDay(transaction, epochDay, fields);
+  return fields.every((field) => field === null) ? [] : encodeDay(fields);
+}
+
+/** Encodes each day while PostgreSQL stores the one before it. */
+async function writeTimelineDays(transaction: Transaction, timeline: Timeline, epochDays: number[]): Promise<void> {
+  let pendingWrite = Promise.resolve();
+  try {
+    for (const epochDay of epochDays) {
+      const [tiles] = await Promise.all([encodeTimelineDay(timeline, epochDay), pendingWrite]);
+      pendingWrite = writeDay(transaction, epochDay, tiles);
+    }
+  } finally {
+    // A statement that was sent after the rollback would commit on its own.
+    await pendingWrite;
+  }
+  const epochHours = epochDays.flatMap(listDayHours);
+  const rows = epochHours.flatMap((epochHour) => {
+    const hour = timeline.get(epochHour);
+    return hour === undefined ? [] : { epochHour, terrainId: hour.terrainId };
+  });
   await transaction.delete(weatherHours).where(inArray(weatherHours.epochHour, epochHours));
   if (rows.length > 0) await transaction.insert(weatherHours).values(rows);
 }
@@ -63,8 +87,7 @@ async function updateTimeline(
   const changedHours = [...storedTimeline.keys(), ...timeline.keys()]
     .filter((hour) => timeline.get(hour) !== storedTimeline.get(hour))
     .sort((first, second) => first - second);
-  for (const epochDay of new Set(changedHours.map(getEpochDay)))
-    await writeTimelineDay(transaction, timeline, epochDay);
+  await writeTimelineDays(transaction, timeline, [...new Set(changedHours.map(getEpochDay))]);
   await transaction.update(weatherForecast).set({ dataVersion: crypto.randomUUID() });
 }
 

@@ -131,10 +131,12 @@ it('stores nothing of a run that turns out to be corrupt after its first day was
 it('serves no part of a run whose process is killed, and lets the other process load it', async () => {
   const otherProcess = await forkDevServer({ ...environment, DATABASE_URL: server.databaseUrl });
   onTestFinished(otherProcess.kill);
-  // The row lock stops the other process inside its transaction, after it has replaced two days.
+  // The row lock stops the other process inside its transaction, after it has replaced its first day.
   const lockClient = await server.database.$client.connect();
   onTestFinished(() => lockClient.release(true));
-  await lockClient.query(`begin; select from weather_hours where epoch_hour = ${ORIGIN_HOUR + 24} for update`);
+  await lockClient.query(
+    `begin; select from weather_tiles where epoch_day = ${ORIGIN_HOUR / 24 + 1} limit 1 for update`,
+  );
   const interruptedPass = otherProcess.runJobsAt(toInstant(17.75)).catch((error) => error);
   await expect.poll(() => countSessions('not granted'), { timeout: 100_000 }).toBe(1);
 
