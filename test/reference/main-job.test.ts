@@ -1,5 +1,5 @@
 /** From a real GFS message, through the production server's ingestion, to the screen, the diary and the alerts. */
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { addDays, HOUR_MS, MINUTE_MS, toEpochHour, toInstant, toLocalDate } from '@pressure-log/core/time';
@@ -7,6 +7,7 @@ import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, it } from 'vitest';
 import { deviceTokens } from '../../apps/server/src/database/schema/push';
 import { entries, locations, settings } from '../../apps/server/src/database/schema/records';
+import buildServer from '../faults/build-server';
 import { restampMessage } from '../mocks/grib-messages';
 import { startWeatherMirror } from '../mocks/weather-mirror';
 import { listPushes, runJobsAt } from '../support/alerts';
@@ -19,8 +20,8 @@ const DENVER = { lat: 39.74, lon: -104.99, timeZone: 'America/Denver', expectedT
 
 // The production server runs on the system clock.
 const RUN_HOUR = Math.floor(toEpochHour(Date.now()) / 6) * 6;
-/** 21:00 UTC, so that the drop and its alert hours lie within one local day in both zones. */
-const DROP_START_HOUR = (Math.floor(RUN_HOUR / 24) + 2) * 24 + 21;
+/** Tomorrow at 21:00 UTC: within one local day in both zones, and alerted before the run is 48 hours old. */
+const DROP_START_HOUR = (Math.floor(RUN_HOUR / 24) + 1) * 24 + 21;
 
 const { pressure, orography } = readGfsMessages();
 const mirror = await startWeatherMirror(({ model, runHour, step }) => {
@@ -32,7 +33,7 @@ const environment = { GFS_BASE_URL: mirror.url, ECMWF_BASE_URL: mirror.url };
 const app = setUpApp({ environment: { ...environment, WEATHER_HISTORY_DAYS: '0' } });
 
 beforeAll(async () => {
-  execFileSync(process.execPath, ['--import', './dev/register-typescript.js', 'scripts/build-server.ts']);
+  buildServer();
   const productionServer = spawn(process.execPath, ['apps/server/dist/main.js'], {
     env: {
       ...environment,
