@@ -1,6 +1,6 @@
 import { HttpError } from '../../http/errors';
 import { COLORS, getLineHeight, TEXT_STYLES } from './styles';
-import { Typesetter, type TextStyle } from './typesetter';
+import { Typesetter, type Line, type TextStyle } from './typesetter';
 
 const MARGIN = 42;
 const FOOTER_HEIGHT = 16;
@@ -15,16 +15,27 @@ interface LabelPosition {
   align?: keyof typeof ALIGNMENT_FRACTIONS;
 }
 
+interface Footer {
+  text: string;
+  formatPageNumber: (pageNumber: number) => string;
+}
+
 /** A cursor that moves down the pages of a document. All lengths are in points. */
 export class PageWriter {
   readonly typesetter: Typesetter;
   readonly left: number = MARGIN;
   readonly width: number;
   y = MARGIN;
+  pageCount = 1;
 
-  constructor(readonly document: PDFKit.PDFDocument) {
+  /** @param footer Null for a pass that only counts pages, and therefore draws no text. */
+  constructor(
+    readonly document: PDFKit.PDFDocument,
+    private readonly footer: Footer | null,
+  ) {
     this.typesetter = new Typesetter(document);
     this.width = document.page.width - 2 * MARGIN;
+    this.drawFooter();
   }
 
   get remainingHeight(): number {
@@ -32,11 +43,13 @@ export class PageWriter {
   }
 
   addPage(): void {
-    if (this.document.bufferedPageRange().count >= MAX_PAGE_COUNT) {
+    if (this.pageCount >= MAX_PAGE_COUNT) {
       throw new HttpError(413, 'too_many_pages', `The document would exceed ${MAX_PAGE_COUNT} pages`);
     }
     this.document.addPage();
     this.y = MARGIN;
+    this.pageCount++;
+    this.drawFooter();
   }
 
   reserveHeight(height: number): void {
@@ -46,7 +59,7 @@ export class PageWriter {
   writeParagraph(text: string, style: TextStyle): void {
     for (const line of this.typesetter.wrapText(text, style, this.width)) {
       this.reserveHeight(getLineHeight(style));
-      this.typesetter.drawLine(line, style, this.left, this.y + style.size);
+      this.drawLine(line, style, this.left, this.y + style.size);
       this.y += getLineHeight(style);
     }
     this.y += PARAGRAPH_SPACING;
@@ -64,7 +77,7 @@ export class PageWriter {
     const [line] = this.typesetter.wrapText(text, style, Infinity);
     if (line === undefined) return 0;
     const width = line.widthEm * style.size;
-    this.typesetter.drawLine(line, style, x - width * ALIGNMENT_FRACTIONS[align], baselineY);
+    this.drawLine(line, style, x - width * ALIGNMENT_FRACTIONS[align], baselineY);
     return width;
   }
 
@@ -73,15 +86,15 @@ export class PageWriter {
     this.document.lineWidth(0.5).strokeColor(COLORS.separator).moveTo(startX, y).lineTo(endX, y).stroke();
   }
 
-  /** Call it last: it needs the page count. */
-  drawFooters(text: string, formatPageNumber: (pageNumber: number, pageCount: number) => string): void {
-    const pageCount = this.document.bufferedPageRange().count;
+  drawLine(line: Line, style: TextStyle, x: number, baselineY: number): void {
+    if (this.footer !== null) this.typesetter.drawLine(line, style, x, baselineY);
+  }
+
+  private drawFooter(): void {
+    if (this.footer === null) return;
     const baselineY = this.document.page.height - MARGIN + FOOTER_HEIGHT / 2;
-    for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-      this.document.switchToPage(pageIndex);
-      const pageNumber = formatPageNumber(pageIndex + 1, pageCount);
-      this.drawLabel(text, TEXT_STYLES.caption, { x: this.left, baselineY });
-      this.drawLabel(pageNumber, TEXT_STYLES.caption, { x: this.left + this.width, baselineY, align: 'right' });
-    }
+    const pageNumber = this.footer.formatPageNumber(this.pageCount);
+    this.drawLabel(this.footer.text, TEXT_STYLES.caption, { x: this.left, baselineY });
+    this.drawLabel(pageNumber, TEXT_STYLES.caption, { x: this.left + this.width, baselineY, align: 'right' });
   }
 }

@@ -10,24 +10,18 @@ import { PageWriter } from './page-writer';
 import { TEXT_STYLES } from './styles';
 import { writeMonthsSection, writeSummarySection } from './summary-section';
 
-export function renderDocument(request: PdfRequest): Promise<Buffer> {
-  const { period, language, paperSize, entries } = request;
-  const messages = PDF_MESSAGES[language];
+function formatPeriod({ period, language }: PdfRequest): string {
   const dateFormat = new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' });
-  const periodText = [period.startDate, period.endDate].map((date) => dateFormat.format(Date.parse(date))).join(' – ');
-  const documentName = `${messages.appName} · ${periodText}`;
-  const document = new PdfDocument({
-    size: paperSize,
-    bufferPages: true,
-    lang: language,
-    info: { Title: documentName },
-  });
-  const writer = new PageWriter(document);
+  return [period.startDate, period.endDate].map((date) => dateFormat.format(Date.parse(date))).join(' – ');
+}
 
+/** Returns the page count. */
+function writeSections(writer: PageWriter, request: PdfRequest): number {
+  const messages = PDF_MESSAGES[request.language];
   writer.writeParagraph(messages.title, TEXT_STYLES.title);
-  writer.writeParagraph(periodText, TEXT_STYLES.subtitle);
-  writer.writeParagraph(VOCABULARY[language].medicalNotice, TEXT_STYLES.caption);
-  if (entries.length === 0) {
+  writer.writeParagraph(formatPeriod(request), TEXT_STYLES.subtitle);
+  writer.writeParagraph(VOCABULARY[request.language].medicalNotice, TEXT_STYLES.caption);
+  if (request.entries.length === 0) {
     writer.writeHeading(messages.summary, 0);
     writer.writeParagraph(messages.noEntries, TEXT_STYLES.body);
     writeChartSection(writer, request);
@@ -38,7 +32,18 @@ export function renderDocument(request: PdfRequest): Promise<Buffer> {
     writeMonthsSection(writer, request);
     writeEntriesSection(writer, request);
   }
-  writer.drawFooters(documentName, messages.formatPageNumber);
+  return writer.pageCount;
+}
+
+export function renderDocument(request: PdfRequest): Promise<Buffer> {
+  const messages = PDF_MESSAGES[request.language];
+  const title = `${messages.appName} · ${formatPeriod(request)}`;
+  const options = { size: request.paperSize, lang: request.language, info: { Title: title } };
+  // The footers need the page count. A first pass finds it, because buffering 3,000 pages would take about 1 GB.
+  const pageCount = writeSections(new PageWriter(new PdfDocument(options), null), request);
+  const formatPageNumber = (pageNumber: number): string => messages.formatPageNumber(pageNumber, pageCount);
+  const document = new PdfDocument(options);
+  writeSections(new PageWriter(document, { text: title, formatPageNumber }), request);
   document.end();
   return buffer(document);
 }

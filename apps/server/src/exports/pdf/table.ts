@@ -45,7 +45,7 @@ export function writeTable(writer: PageWriter, columns: Column[], rows: Cell[][]
       for (const [lineIndex, line] of lines.slice(startIndex, endIndex).entries()) {
         const indent = isNumeric ? width * scale - CELL_PADDING - line.widthEm * style.size : CELL_PADDING;
         const baselineY = writer.y + CELL_PADDING + lineIndex * lineHeight + style.size;
-        writer.typesetter.drawLine(line, style, cellX + indent, baselineY);
+        writer.drawLine(line, style, cellX + indent, baselineY);
       }
       cellX += width * scale;
     }
