@@ -5,6 +5,9 @@ import type { Language } from '../settings';
 import { VOCABULARY } from '../vocabulary';
 import { CSV_LIST_SEPARATOR, formatCsvDoses, formatCsvText } from './csv-cells';
 
+const ROW_SEPARATOR = '\r\n';
+const ROWS_PER_BLOCK = 100;
+
 /** The header of the CSV export, in every language. Imports and users' spreadsheets depend on these names. */
 export const CSV_COLUMNS = [
   'date',
@@ -64,6 +67,13 @@ function createRow(entry: Entry, language: Language): Record<CsvColumn, string |
 
 /** Returns RFC 4180 text with a row per entry. Without the byte order mark Excel does not decode it as UTF-8. */
 export function formatEntriesCsv(entries: readonly Entry[], language: Language): string {
-  const data = entries.map((entry) => createRow(entry, language));
-  return Papa.BYTE_ORDER_MARK + Papa.unparse({ fields: [...CSV_COLUMNS], data });
+  const columns = [...CSV_COLUMNS];
+  const formatRow = (entry: Entry): string => Papa.unparse([createRow(entry, language)], { columns, header: false });
+  const blocks = [Papa.BYTE_ORDER_MARK + Papa.unparse([columns])];
+  // Papa concatenates cell by cell. Joining each block frees those fragments before they outlive a garbage collection.
+  for (let startIndex = 0; startIndex < entries.length; startIndex += ROWS_PER_BLOCK) {
+    const blockEntries = entries.slice(startIndex, startIndex + ROWS_PER_BLOCK);
+    blocks.push(blockEntries.map(formatRow).join(ROW_SEPARATOR));
+  }
+  return blocks.join(ROW_SEPARATOR);
 }
