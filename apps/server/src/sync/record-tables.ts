@@ -2,7 +2,6 @@
 import { SETTINGS_ID } from '@pressure-log/core/settings';
 import type { SyncRecord } from '@pressure-log/core/sync';
 import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../database/connection';
 import { entries, locations, settings, tombstones } from '../database/schema/records';
 
@@ -11,27 +10,27 @@ export interface VersionedRecord {
   version: number;
 }
 
+type RecordTable = typeof entries | typeof locations | typeof settings | typeof tombstones;
+
 interface RecordQuery {
-  createCondition: (columns: { id: SQL; version: PgColumn }) => SQL;
+  /** The condition must restrict the rows to one account. */
+  createCondition: (table: RecordTable) => SQL;
   limit: number;
 }
 
 /** Returns the matching records of all types, in version order. */
 async function selectRecords(
   transaction: Transaction,
-  accountId: string,
   { createCondition, limit }: RecordQuery,
 ): Promise<VersionedRecord[]> {
-  type RecordTable = typeof entries | typeof locations | typeof settings | typeof tombstones;
   async function selectFromTable<T extends RecordTable>(
     table: T,
     toRecord: (row: T['$inferSelect']) => SyncRecord,
   ): Promise<VersionedRecord[]> {
-    const id = 'id' in table ? sql`${table.id}` : sql`${SETTINGS_ID}::uuid`;
     const rows = await transaction
       .select()
       .from<RecordTable>(table)
-      .where(and(eq(table.accountId, accountId), createCondition({ id, version: table.version })))
+      .where(createCondition(table))
       .orderBy(table.version)
       .limit(limit);
     return rows.map((row) => ({ record: toRecord(row), version: row.version }));
@@ -70,8 +69,13 @@ export async function findRecords(
   ids: string[],
 ): Promise<VersionedRecord[]> {
   if (ids.length === 0) return [];
-  return selectRecords(transaction, accountId, {
-    createCondition: ({ id }) => sql`${id} = any(${sql.param(ids)}::uuid[])`,
+  return selectRecords(transaction, {
+    createCondition(table) {
+      const id = 'id' in table ? table.id : sql`${SETTINGS_ID}::uuid`;
+      // This operator uses no index. With `=`, the planner underestimates a large account and scans all of its rows.
+      const operator = table === entries || table === tombstones ? sql`is not distinct from` : sql`=`;
+      return sql`${id} = any(${sql.param(ids)}::uuid[]) and ${table.accountId} ${operator} ${accountId}`;
+    },
     limit: ids.length,
   });
 }
@@ -82,11 +86,17 @@ export async function listChangedRecords(
   accountId: string,
   { afterVersion, maxVersion, limit }: { afterVersion: number; maxVersion: number; limit: number },
 ): Promise<VersionedRecord[]> {
-  if (afterVersion >= maxVersion) return [];
-  return selectRecords(transaction, accountId, {
-    createCondition: ({ version }) => between(version, afterVersion + 1, maxVersion),
-    limit,
-  });
+  const records: VersionedRecord[] = [];
+  // The planner may sort a whole range before it applies the limit, so the range grows only while the page is short.
+  for (let rangeSize = limit, startVersion = afterVersion + 1; startVersion <= maxVersion; rangeSize *= 2) {
+    const endVersion = Math.min(startVersion + rangeSize - 1, maxVersion);
+    const createCondition = (table: RecordTable): SQL =>
+      sql`${table.accountId} = ${accountId} and ${between(table.version, startVersion, endVersion)}`;
+    records.push(...(await selectRecords(transaction, { createCondition, limit: limit - records.length })));
+    if (records.length === limit) break;
+    startVersion = endVersion + 1;
+  }
+  return records;
 }
 
 /** Inserts or replaces records with distinct IDs. A tombstone removes the row of the record that it replaces. */

@@ -101,6 +101,26 @@ it('delivers every concurrently written record exactly once to a reader that fol
   );
 });
 
+it('fills a page across the versions that edits have vacated', async () => {
+  const { postSync } = await createClient();
+  const originals = Array.from({ length: 250 }, () => createEntryRecord());
+  const edits = originals.slice(10).map((record) => ({ ...record, fieldTimestamps: { note: 1 } }));
+  for (const records of [originals, edits]) await postSync({ records });
+  const { body: firstPage } = await postSync({});
+  const { body: secondPage } = await postSync({ cursor: firstPage.cursor });
+  expect([firstPage.records.length, firstPage.hasMore, secondPage.hasMore]).toEqual([200, true, false]);
+  expect([...firstPage.records, ...secondPage.records]).toEqual([...originals.slice(0, 10), ...edits]);
+});
+
+it('keeps the records of two accounts apart when their IDs are equal', async () => {
+  const [first, second] = await Promise.all([createClient(), createClient()]);
+  const firstRecord = { ...createEntryRecord({ note: 'first' }), fieldTimestamps: { note: 1 } };
+  const secondRecord = { ...createEntryRecord(), id: firstRecord.id };
+  await first.postSync({ records: [firstRecord] });
+  expect((await second.postSync({ records: [secondRecord] })).body.records).toEqual([secondRecord]);
+  expect((await first.postSync({})).body.records).toEqual([firstRecord]);
+});
+
 it('logs no note text when the database refuses an entry', async () => {
   const { postSync } = await createClient();
   await server.database.$client.query(
