@@ -2,7 +2,7 @@ import type { BarometerReading, Entry } from '../entries';
 import { createEntryMatcher, resolveRecordId, type FindRecord } from '../imports';
 import { CURRENT_LOCATION_ID, type Location } from '../locations';
 import { isSameCell } from '../pressure';
-import { mergeRecords, type LiveRecord, type SyncRecord } from '../sync';
+import { editRecord, mergeRecords, type LiveRecord, type SyncRecord } from '../sync';
 import { TIER_LIMITS } from '../tiers';
 import type { Backup } from './backup-file';
 
@@ -16,15 +16,12 @@ export interface RestorePlan {
   skippedLocationCount: number;
 }
 
-/** The language and the zone follow the phone, so those of the backup must not win the merge. */
-function keepDeviceSettings(incoming: LiveRecord, stored: SyncRecord): LiveRecord {
-  if (incoming.type !== 'settings' || stored.type !== 'settings') return incoming;
+/** The language and the zone follow the phone, so the stored ones are kept whatever their timestamps. */
+function mergeRestoredRecord(stored: SyncRecord, restored: LiveRecord): SyncRecord {
+  const merged = mergeRecords(stored, restored);
+  if (merged.type !== 'settings' || stored.type !== 'settings') return merged;
   const { language, timeZone } = stored.fields;
-  return {
-    ...incoming,
-    fields: { ...incoming.fields, language, timeZone },
-    fieldTimestamps: { ...incoming.fieldTimestamps, language: 0, timeZone: 0 },
-  };
+  return editRecord(merged, { language, timeZone }, 0);
 }
 
 /** Merges a backup into a diary. It deletes nothing, the later edit of a field wins, and repeating it changes nothing. */
@@ -51,7 +48,7 @@ export function planRestore(
     const id = resolvedIds.get(record.id)!;
     const stored = findRecord(id);
     if (stored !== undefined) {
-      plan.records.push(mergeRecords(stored, keepDeviceSettings(record, stored)));
+      plan.records.push(mergeRestoredRecord(stored, record));
       continue;
     }
     // A record that was recreated under an unrelated ID has lost its timestamps, so a merge could revert its edits.

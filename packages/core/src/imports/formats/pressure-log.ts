@@ -64,7 +64,8 @@ function parseCellAndPressure(readColumn: ReadColumn, loggedFor: number): Partia
   });
   // After an edit of the time the exported pressure is that of another hour, so it is looked up again.
   if (readColumn('pressure_hpa') === '' || Date.parse(readColumn('logged_for')) !== loggedFor) return { cell };
-  const tenths = toPressureTenths(parseBoundedNumber(readColumn('pressure_hpa'), 200, 1200, 'value'));
+  const ungroupedText = readColumn('pressure_hpa').replace(/^1[,.\s](?=\d{3})/, '1');
+  const tenths = toPressureTenths(parseBoundedNumber(ungroupedText, 200, 1200, 'value'));
   return { cell, pressure: { tenths, cell, hour: toEpochHour(loggedFor) } };
 }
 
@@ -92,15 +93,16 @@ export function createPressureLogReader({ header }: ImportTable): RowReader {
         unmatchedNames.push(...names.filter((name) => !valuesByKey.has(toKey(name))));
         return [...new Set(names.flatMap((name) => valuesByKey.get(toKey(name)) ?? []))];
       };
-      // The export escapes leading white space, and trailing white space is part of the note.
-      const noteCell = removeUnstorableCharacters(row.cells[columnIndexes.get('note')!] ?? '').trimStart();
+      // Free text must return exactly as it was exported, which escapes leading white space only.
+      const readExactText: ReadColumn = (column) =>
+        removeUnstorableCharacters(row.cells[columnIndexes.get(column)!] ?? '').trimStart();
       const fields: Partial<EntryFields> = {
         ...entryTime,
         ...parseCellAndPressure(readColumn, entryTime.loggedFor),
         symptoms: matchNames('symptoms', SYMPTOMS_BY_KEY),
         tags: matchNames('tags', TAGS_BY_KEY),
-        note: joinNoteLines([parseCsvText(noteCell), unmatchedNames.join(', ')]),
-        doses: parseField('doses', 'medications', parseCsvDoses),
+        note: joinNoteLines([parseCsvText(readExactText('note')), unmatchedNames.join(', ')]),
+        doses: parseField('doses', 'medications', () => parseCsvDoses(readExactText('medications'))),
         impact: parseField('impact', 'impact', (cell) => (cell === '' ? null : (parseNumber(cell) ?? cell))),
         source: parseField('source', 'source', (cell) => toKey(cell) || 'import'),
         createdAt: parseField('createdAt', 'created_at', (cell) =>

@@ -43,7 +43,7 @@ export function MedicineSection({ suggestedClasses, chosenClasses, onChange }: M
               <RadioRow
                 key={option}
                 title={t(`vocabulary.medicationClasses.${option}`)}
-                subtitle={t(`entryEditor.none'Thetypedecideswhichmonthlylimitthismedicinecountstoward.',.${option}`)}
+                subtitle={t(`entryEditor.classHints.${option}`)}
                 isSelected={option === chosenClasses.get(editedName)}
                 onSelect={() => selectClass(editedName, option)}
               />
