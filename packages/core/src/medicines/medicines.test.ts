@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { findMedicineClass, listOwnMedicines, suggestMedicineClass, suggestMedicines } from '.';
+import { findMedicineClass, listMedicineShortcuts, listOwnMedicines, suggestMedicineClass, suggestMedicines } from '.';
 import { MEDICINE_NAMES } from './catalog';
 
 describe('findMedicineClass', () => {
@@ -57,6 +57,12 @@ describe('own medicines', () => {
   it('keeps the latest dose of each medicine', () => {
     const entries = [{ doses: [latestDose] }, { doses: [otherDose, { name: 'EXCEDRIN', class: 'other', count: 1 }] }];
     expect(listOwnMedicines(entries)).toEqual([latestDose, otherDose]);
+  });
+
+  it('offers the headache medicine first, however many supplements were taken since', () => {
+    const supplements = [...'ABCDEFG'].map((letter) => ({ ...otherDose, name: `Vitamin ${letter}` }));
+    expect(listMedicineShortcuts([...supplements, latestDose])).toEqual([latestDose, ...supplements.slice(0, 5)]);
+    expect(listMedicineShortcuts([otherDose, latestDose])).toEqual([latestDose, otherDose]);
   });
 
   it('prefers the class that the user chose to that of the catalog', () => {

@@ -1,5 +1,9 @@
 import type { Dose, EntryFields, MedicationClass } from '../entries';
+import { MEDICATION_GROUP_BY_CLASS } from '../medication';
 import { findMedicineClass, foldMedicineName, searchMedicines, type Medicine } from './medicine-names';
+
+const MAX_SHORTCUT_COUNT = 6;
+const RESERVED_ACUTE_SHORTCUT_COUNT = 3;
 
 export function isSameMedicine(first: Pick<Medicine, 'name'>, second: Pick<Medicine, 'name'>): boolean {
   return foldMedicineName(first.name) === foldMedicineName(second.name);
@@ -19,6 +23,17 @@ export function listOwnMedicines(entries: readonly Pick<EntryFields, 'doses'>[])
   const doses = entries.flatMap((entry) => entry.doses);
   // Exact repeats are removed first, so that only a few of the thousands of names need folding.
   return removeDuplicates(removeDuplicates(doses, String), foldMedicineName);
+}
+
+/**
+ * Returns the medicines that the editor offers for one tap. The latest acute ones come first, because daily
+ * preventives and supplements are always more recent and would displace them.
+ */
+export function listMedicineShortcuts(ownMedicines: readonly Dose[]): Dose[] {
+  const acuteMedicines = ownMedicines
+    .filter((dose) => MEDICATION_GROUP_BY_CLASS[dose.class] !== 'other')
+    .slice(0, RESERVED_ACUTE_SHORTCUT_COUNT);
+  return [...new Set([...acuteMedicines, ...ownMedicines])].slice(0, MAX_SHORTCUT_COUNT);
 }
 
 /** The class that the user last gave this name takes precedence over the catalog. */

@@ -1,5 +1,5 @@
 import { MAX_DOSES_PER_ENTRY, type EntryDraft } from '@pressure-log/core/entries';
-import { isSameMedicine, listOwnMedicines } from '@pressure-log/core/medicines';
+import { isSameMedicine, listMedicineShortcuts, listOwnMedicines } from '@pressure-log/core/medicines';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -8,8 +8,6 @@ import { useServices } from '../../services/context';
 import { Button, Card, Chip, WrapRow } from '../../ui';
 import { DoseRow } from './DoseRow';
 
-const MAX_OWN_MEDICINE_CHIP_COUNT = 6;
-
 export function MedicationCard(): ReactNode {
   const { t } = useTranslation();
   const { diary } = useServices();
@@ -17,9 +15,9 @@ export function MedicationCard(): ReactNode {
   const [ownMedicines] = useState(() => listOwnMedicines(diary.state.getState().entries));
   const { fields, append, remove } = useFieldArray<EntryDraft, 'doses'>({ name: 'doses' });
   const doses = useWatch<EntryDraft, 'doses'>({ name: 'doses' });
-  const unusedMedicines = ownMedicines
-    .slice(0, MAX_OWN_MEDICINE_CHIP_COUNT)
-    .filter((medicine) => !doses.some((dose) => isSameMedicine(dose, medicine)));
+  const unusedMedicines = listMedicineShortcuts(ownMedicines).filter(
+    (medicine) => !doses.some((dose) => isSameMedicine(dose, medicine)),
+  );
   return (
     <Card title={t('entryEditor.fields.doses')}>
       {fields.map(({ id, ...dose }, index) => (
