@@ -1,4 +1,3 @@
-import type { Face } from '@pressure-log/core/entries';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PickedFile } from '../interfaces/file-picker';
@@ -6,7 +5,8 @@ import type { PickedFile } from '../interfaces/file-picker';
 export type TabParamList = {
   /** `locationId` selects the location whose forecast is shown. */
   Today: { locationId?: string } | undefined;
-  Diary: undefined;
+  /** `savedEntryId` names the entry to scroll into view. */
+  Diary: { savedEntryId?: string } | undefined;
   Graph: undefined;
   Report: undefined;
   Settings: undefined;
@@ -16,7 +16,7 @@ export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** Without `entryId` it creates an entry. */
-  EntryEditor: { entryId?: string; face?: Face };
+  EntryEditor: { entryId?: string };
   Warning: { entryId: string };
   Locations: undefined;
   LocationSearch: { target: 'current' | 'saved' };

@@ -1,11 +1,12 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useScrollToTop } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRootNavigation } from '../../navigation/routes';
+import { useRootNavigation, type TabParamList } from '../../navigation/routes';
 import { useTier } from '../../services/hooks';
 import { Button, EmptyState, ProPrompt, spacing, TabScreen } from '../../ui';
 import { KeepLogsSafeCard } from '../account';
@@ -14,6 +15,8 @@ import { EntryRow } from './EntryRow';
 import { useDiaryItems, type DiaryItem } from './use-diary-items';
 
 const ESTIMATED_ITEM_HEIGHT = 84;
+/** Keeps the day header of a saved entry in view too. */
+const SAVED_ENTRY_MARGIN = { start: 64, end: spacing.lg };
 
 function renderItem({ item }: { item: DiaryItem }): ReactNode {
   if (item.type === 'day') return <DayHeader lastEntry={item.entry} />;
@@ -23,14 +26,26 @@ function renderItem({ item }: { item: DiaryItem }): ReactNode {
 const getItemKey = (item: DiaryItem): string => item.key;
 const getItemType = (item: DiaryItem): string => item.type;
 
-export function DiaryScreen(): ReactNode {
+export function DiaryScreen({ route, navigation }: BottomTabScreenProps<TabParamList, 'Diary'>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const rootNavigation = useRootNavigation();
   const { diaryHistoryDays: dayCount } = useTier();
   const { items, hasHiddenEntries, loadNextPage } = useDiaryItems();
   const listRef = useRef<LegendListRef>(null);
   useScrollToTop(listRef);
-  const openNewEntry = (): void => navigation.navigate('EntryEditor', {});
+
+  const savedEntryId = route.params?.savedEntryId;
+  useFocusEffect(
+    useCallback(() => {
+      if (savedEntryId === undefined) return;
+      const index = items.findIndex((item) => item.key === savedEntryId);
+      if (index !== -1)
+        void listRef.current?.scrollIndexIntoView({ index, viewportMargin: SAVED_ENTRY_MARGIN, animated: false });
+      navigation.setParams({ savedEntryId: undefined });
+    }, [savedEntryId, items, navigation]),
+  );
+
+  const openNewEntry = (): void => rootNavigation.navigate('EntryEditor', {});
   const hiddenEntriesPrompt = hasHiddenEntries && (
     <ProPrompt title={t('diary.olderKept')} message={t('diary.olderKeptMessage', { dayCount })} />
   );
@@ -41,7 +56,7 @@ export function DiaryScreen(): ReactNode {
         <EmptyState icon={BookOpen} title={hasHiddenEntries ? t('diary.noRecentLogs', { dayCount }) : t('diary.empty')}>
           <Button variant="secondary" icon={Plus} label={t('diary.addPastLog')} onPress={openNewEntry} />
           {!hasHiddenEntries && (
-            <Button variant="plain" label={t('diary.importLogs')} onPress={() => navigation.navigate('Import')} />
+            <Button variant="plain" label={t('diary.importLogs')} onPress={() => rootNavigation.navigate('Import')} />
           )}
         </EmptyState>
         {hiddenEntriesPrompt}

@@ -3,7 +3,7 @@ import { findCurrentLocation } from '@pressure-log/core/locations';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RootStackParamList, ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/context';
 import type { Services } from '../../services/services';
 import { getEntryFields } from '../../storage/diary';
@@ -16,7 +16,7 @@ const PLACEHOLDER_FACE: Face = 3;
 /** Returns null if `entryId` names a deleted entry. */
 function readOriginalFields(
   { diary, deviceState, adapters }: Services,
-  { entryId, face = PLACEHOLDER_FACE }: RootStackParamList['EntryEditor'],
+  entryId: string | undefined,
 ): EntryFields | null {
   const { entries, locations } = diary.state.getState();
   if (entryId !== undefined) {
@@ -25,14 +25,15 @@ function readOriginalFields(
   }
   const now = adapters.clock.getTime();
   const cell = findCurrentLocation(locations)?.cell ?? null;
-  return createEntryFields({ face, cell, loggedFor: now, createdAt: now, timeZone: deviceState.getState().timeZone });
+  const { timeZone } = deviceState.getState();
+  return createEntryFields({ face: PLACEHOLDER_FACE, cell, loggedFor: now, createdAt: now, timeZone });
 }
 
 export function EntryEditorScreen({ route: { params }, navigation }: ScreenProps<'EntryEditor'>): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const { entryId, face } = params;
-  const original = useMemo(() => readOriginalFields(services, { entryId, face }), [services, entryId, face]);
+  const { entryId } = params;
+  const original = useMemo(() => readOriginalFields(services, entryId), [services, entryId]);
   if (original === null) {
     return (
       <Screen footer={<Button label={t('common.close')} onPress={() => navigation.goBack()} />}>
@@ -40,12 +41,5 @@ export function EntryEditorScreen({ route: { params }, navigation }: ScreenProps
       </Screen>
     );
   }
-  return (
-    <EntryForm
-      key={entryId}
-      entryId={entryId}
-      original={original}
-      isFaceChosen={entryId !== undefined || face !== undefined}
-    />
-  );
+  return <EntryForm key={entryId} entryId={entryId} original={original} />;
 }

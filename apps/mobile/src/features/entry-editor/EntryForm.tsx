@@ -28,7 +28,7 @@ import { useEditorExit } from './use-editor-exit';
 
 const VALIDATED_FIELD_NAMES = ['face', 'date', 'time', 'doses', 'note'] as const;
 
-export function EntryForm({ entryId, original, isFaceChosen }: EditorTarget & { isFaceChosen: boolean }): ReactNode {
+export function EntryForm({ entryId, original }: EditorTarget): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const deleteEntry = useDeleteEntry();
@@ -37,7 +37,7 @@ export function EntryForm({ entryId, original, isFaceChosen }: EditorTarget & { 
   const [insertId] = useState(() => createUuid());
   const [schema] = useState(() => createEntryDraftSchema(original, services.adapters.clock));
   const form = useForm<EntryDraft, unknown, ValidEntryDraft>({
-    defaultValues: { ...createEntryDraft(original), face: isFaceChosen ? original.face : null },
+    defaultValues: { ...createEntryDraft(original), face: entryId === undefined ? null : original.face },
     resolver: zodResolver(schema),
     mode: 'onChange',
   });
@@ -49,7 +49,7 @@ export function EntryForm({ entryId, original, isFaceChosen }: EditorTarget & { 
       const savedEntryId = await saveEntry(services, { entryId, original, insertId }, draft);
       if (entryId === undefined) void recordBarometerReading(services, savedEntryId);
       services.adapters.haptics.playConfirmation();
-      exitToDiary(getWarningLevel(draft.symptoms) === 'emergency' ? { warningEntryId: savedEntryId } : {});
+      exitToDiary({ savedEntryId, hasWarningSign: getWarningLevel(draft.symptoms) === 'emergency' });
     } catch {
       form.setError('root', { message: t('entryEditor.saveFailed') });
     }

@@ -5,8 +5,9 @@ import { useRootNavigation } from '../../navigation/routes';
 import { useConfirmation } from '../../ui';
 
 interface ExitRequest {
-  /** The entry for which the Warning Screen opens, above the Diary. */
-  warningEntryId?: string;
+  savedEntryId?: string;
+  /** Opens the Warning Screen for the saved entry, above the Diary. */
+  hasWarningSign?: boolean;
 }
 
 /** Asks before unsaved changes are discarded. `exitToDiary` leaves without asking. */
@@ -32,9 +33,9 @@ export function useEditorExit({ isDirty }: { isDirty: boolean }): {
   // An effect, because the guard above is released only by the render that follows the request.
   useEffect(() => {
     if (exitRequest === null) return;
-    navigation.popTo('Tabs', { screen: 'Diary' });
-    if (exitRequest.warningEntryId !== undefined)
-      navigation.navigate('Warning', { entryId: exitRequest.warningEntryId });
+    const { savedEntryId, hasWarningSign } = exitRequest;
+    navigation.popTo('Tabs', { screen: 'Diary', params: { savedEntryId } });
+    if (hasWarningSign && savedEntryId !== undefined) navigation.navigate('Warning', { entryId: savedEntryId });
   }, [exitRequest, navigation]);
 
   return { isExiting: exitRequest !== null, exitToDiary: setExitRequest };
