@@ -1,8 +1,8 @@
-import { mergeSeriesRequests } from '@pressure-log/core/counts';
+import { COUNT_WINDOW_DAYS, listRequiredSeries, listWindowDays, mergeSeriesRequests } from '@pressure-log/core/counts';
 import { getEntryPressureTenths, readEntryPressure, type Entry, type EntryFields } from '@pressure-log/core/entries';
 import { findCurrentLocation } from '@pressure-log/core/locations';
 import { isSameCell } from '@pressure-log/core/pressure';
-import { MINUTE_MS, toEpochHour } from '@pressure-log/core/time';
+import { MINUTE_MS, toEpochHour, toLocalDate } from '@pressure-log/core/time';
 import { focusManager, matchQuery, onlineManager } from '@tanstack/react-query';
 import debounce from 'lodash/debounce';
 import type { Services } from '../services/services';
@@ -11,7 +11,7 @@ import { FORECAST_QUERY_KEY } from './query-keys';
 const DEBOUNCE_MS = 200;
 const RETRY_INTERVAL_MS = 15 * MINUTE_MS;
 
-type BackfillServices = Pick<Services, 'diary' | 'pressureHistory' | 'queryClient'>;
+type BackfillServices = Pick<Services, 'deviceState' | 'diary' | 'pressureHistory' | 'queryClient'>;
 
 async function fillCells({ diary }: BackfillServices): Promise<void> {
   const { entries, locations } = diary.state.getState();
@@ -37,7 +37,21 @@ async function fillPressures({ diary, pressureHistory }: BackfillServices, entri
   }
 }
 
-/** Fills in the cell and the pressure of entries that lack them. Returns the function that stops it. */
+/** The forecast stores the history of the current cell only; the counts also need that of cells visited earlier. */
+async function downloadCountHistory({ deviceState, diary, pressureHistory }: BackfillServices): Promise<void> {
+  const { entries, locations } = diary.state.getState();
+  const { now, timeZone } = deviceState.getState();
+  const currentCell = findCurrentLocation(locations)?.cell;
+  for (const request of listRequiredSeries(listWindowDays(entries, toLocalDate(now, timeZone), COUNT_WINDOW_DAYS))) {
+    if (currentCell === undefined || !isSameCell(request.cell, currentCell))
+      await pressureHistory.downloadSeries(request);
+  }
+}
+
+/**
+ * Fills in the cell and the pressure of entries that lack them, and stores the history that the counts need offline.
+ * Returns the function that stops it.
+ */
 export function startEntryBackfill(services: BackfillServices): () => void {
   // Entries older than the archive never get a value, and must not be looked up again after every tap.
   let attemptedEntries = new WeakSet<Entry>();
@@ -51,6 +65,7 @@ export function startEntryBackfill(services: BackfillServices): () => void {
     );
     await fillPressures(services, incompleteEntries);
     for (const entry of incompleteEntries) attemptedEntries.add(entry);
+    await downloadCountHistory(services);
   }
 
   // A failed pass leaves its entries incomplete, so the next pass repeats it.

@@ -78,4 +78,20 @@ describe('startEntryBackfill', () => {
     await services.diary.updateEntries([id], () => ({ cell: DENVER }));
     await expect.poll(getTenths, POLL_OPTIONS).toBe(8350);
   });
+
+  it('stores the history of a cell that only a synced entry names, before any screen asks for it', async () => {
+    onTestFinished(startEntryBackfill(services));
+    const loggedFor = device.now - 40 * DAY_MS;
+    const hour = toEpochHour(loggedFor);
+    const pressure = { tenths: 8350, cell: DENVER, hour };
+    await services.diary.createEntry(
+      createEntryFields({ face: 2, loggedFor, createdAt: loggedFor, timeZone: 'UTC', cell: DENVER, pressure }),
+    );
+    await expect
+      .poll(
+        () => services.pressureHistory.readSeries({ cell: DENVER, startHour: hour, endHour: hour + 900 }),
+        POLL_OPTIONS,
+      )
+      .toEqual({ startHour: hour, tenths: Array(900).fill(8350) });
+  });
 });
