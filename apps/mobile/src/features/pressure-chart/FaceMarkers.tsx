@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
 import { FaceIcon, radius, useTheme } from '../../ui';
-import type { Marker } from './markers';
+import { FACE_MARKER_RADIUS, type Marker } from './markers';
 
-const FACE_SIZE = 20;
 const RING_WIDTH = 1;
+const FACE_SIZE = 2 * (FACE_MARKER_RADIUS - RING_WIDTH);
 
 interface FaceMarkersProps {
   markers: readonly Marker[];
@@ -45,7 +45,7 @@ export const FaceMarkers = memo(function FaceMarkers({ markers, onOpenEntry }: F
 const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
-    margin: -FACE_SIZE / 2 - RING_WIDTH,
+    margin: -FACE_MARKER_RADIUS,
     padding: RING_WIDTH,
     borderRadius: radius.round,
   },

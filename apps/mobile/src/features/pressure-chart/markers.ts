@@ -1,12 +1,17 @@
 import type { Entry } from '@pressure-log/core/entries';
 import { getPressureTenths, type GridCell, type PressureSeries } from '@pressure-log/core/pressure';
-import minBy from 'lodash/minBy';
+import findLast from 'lodash/findLast';
+import min from 'lodash/min';
 
 /** About 100 km: a commute stays within one weather system. */
 const MAX_NEARBY_DEGREES = 1;
 
 /** More faces would hide the line, so a chart with more entries draws dots. */
 export const MAX_FACE_MARKER_COUNT = 24;
+export const FACE_MARKER_RADIUS = 11;
+
+/** A tap cannot distinguish markers whose distances from it differ by less than this, in points. */
+const TAP_TOLERANCE = 3;
 
 export interface Point {
   x: number;
@@ -35,8 +40,10 @@ export function interpolateTenths(series: PressureSeries, hour: number): number 
   return earlierTenths + (laterTenths - earlierTenths) * (hour - Math.floor(hour));
 }
 
+/** Of markers that cover each other it returns the last, which is drawn on top. */
 export function findNearestMarker(markers: readonly Marker[], point: Point, maxDistance: number): Marker | null {
   const measureDistance = ({ x, y }: Point): number => Math.hypot(x - point.x, y - point.y);
-  const marker = minBy(markers, measureDistance);
-  return marker !== undefined && measureDistance(marker) <= maxDistance ? marker : null;
+  const minDistance = min(markers.map(measureDistance)) ?? Infinity;
+  if (minDistance > maxDistance) return null;
+  return findLast(markers, (marker) => measureDistance(marker) < minDistance + TAP_TOLERANCE) ?? null;
 }

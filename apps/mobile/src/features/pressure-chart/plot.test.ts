@@ -1,5 +1,6 @@
 import { getDayHours, HOUR_MS } from '@pressure-log/core/time';
 import { describe, expect, it } from 'vitest';
+import { findNearestMarker } from './markers';
 import { createPlot, placeMarkers } from './plot';
 import { createPressureAxis } from './pressure-axis';
 
@@ -67,11 +68,21 @@ describe('placeMarkers', () => {
   it.each([
     { scenario: 'between two hours of the line', hourOffset: 0.5, cell: DENVER, expected: 50 },
     { scenario: 'from a nearby cell on the line', hourOffset: 0, cell: { lat: 40, lon: -105.25 }, expected: 75 },
-    { scenario: 'from far away on the bottom edge', hourOffset: 0, cell: { lat: 35.75, lon: 139.75 }, expected: 100 },
-    { scenario: 'in a gap on the bottom edge', hourOffset: 5, cell: DENVER, expected: 100 },
+    { scenario: 'from far away on the bottom edge', hourOffset: 0, cell: { lat: 35.75, lon: 139.75 }, expected: 89 },
+    { scenario: 'in a gap on the bottom edge', hourOffset: 5, cell: DENVER, expected: 89 },
   ])('puts an entry $scenario', ({ hourOffset, cell, expected }) => {
     const plot = createDenverPlot('2027-01-13', (index) => [8300, 8350][index] ?? null);
     const entry = { face: 2, cell, loggedFor: (plot.range.startHour + hourOffset) * HOUR_MS };
     expect(placeMarkers(plot, [entry], DENVER)[0].y).toBeCloseTo(expected);
   });
+});
+
+it.each([
+  { scenario: 'the upper of two overlapping markers', x: 98, expectedIndex: 1 },
+  { scenario: 'a marker that is partly covered', x: 102, expectedIndex: 1 },
+  { scenario: 'the marker beside them', x: 112, expectedIndex: 2 },
+  { scenario: 'no marker beyond maxDistance', x: 135, expectedIndex: -1 },
+])('findNearestMarker returns $scenario', ({ x, expectedIndex }) => {
+  const markers = [100, 100.5, 110].map((markerX) => ({ x: markerX, y: 50 }));
+  expect(markers.indexOf(findNearestMarker(markers, { x, y: 50 }, 24))).toBe(expectedIndex);
 });

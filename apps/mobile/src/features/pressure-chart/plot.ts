@@ -12,7 +12,7 @@ import {
 } from '@pressure-log/core/pressure';
 import { HOUR_MS, type HourRange } from '@pressure-log/core/time';
 import clamp from 'lodash/clamp';
-import { interpolateTenths, isLoggedNear, type Marker } from './markers';
+import { FACE_MARKER_RADIUS, interpolateTenths, isLoggedNear, type Marker } from './markers';
 import { createPressureAxis, type PressureAxis } from './pressure-axis';
 import { listTimeTicks, type TimeTick } from './time-axis';
 
@@ -85,7 +85,7 @@ export function placeMarkers(plot: Plot, entries: readonly Entry[], cell: GridCe
     .map((entry) => {
       const hour = entry.loggedFor / HOUR_MS;
       const tenths = isLoggedNear(entry, cell) ? interpolateTenths(plot.series, hour) : null;
-      return { entry, x: plot.getX(hour), y: tenths === null ? plot.height : plot.getY(tenths) };
+      return { entry, x: plot.getX(hour), y: tenths === null ? plot.height - FACE_MARKER_RADIUS : plot.getY(tenths) };
     })
     .sort((first, second) => second.entry.face - first.entry.face);
 }
