@@ -31,17 +31,15 @@ export function SummaryTable({ content: { labels, blocks, sections } }: { conten
         </Text>
       </View>
       {dayCounts.map((dayCount, index) => (
-        <View
-          key={index}
-          style={[
-            styles.cell,
-            dayCount >= limitDays && { backgroundColor: colors.cautionFill, borderColor: colors.caution },
-          ]}
-        >
+        <View key={index} style={styles.cell}>
           <Text
             variant={isMedicine ? 'footnote' : 'label'}
             color={isMedicine ? 'secondaryText' : 'text'}
             align="center"
+            style={[
+              styles.dayCount,
+              dayCount >= limitDays && { backgroundColor: colors.cautionFill, borderColor: colors.caution },
+            ]}
           >
             {dayCount}
           </Text>
@@ -82,6 +80,13 @@ const styles = StyleSheet.create({
   inlineLabel: { width: '38%' },
   stackedLabel: { width: '100%' },
   medicine: { paddingStart: spacing.md },
-  cell: { flex: 1, borderWidth: 1, borderColor: 'transparent', borderRadius: radius.control },
+  cell: { flex: 1 },
+  dayCount: {
+    alignSelf: 'center',
+    minWidth: '70%',
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: radius.control,
+  },
   sectionTitle: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

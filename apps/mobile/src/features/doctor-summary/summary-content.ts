@@ -93,7 +93,10 @@ function listTableNotes(total: RangeSummary, t: TFunction): string[] {
 function listCountsLines(counts: Counts, t: TFunction): string[] {
   const { result, dropDays, otherDays } = counts.comparison;
   if (result === null) return [describeCounts(counts, t).headline];
-  const pValue = result.pValue < MIN_PRINTED_P_VALUE ? `p < ${MIN_PRINTED_P_VALUE}` : `p = ${result.pValue.toFixed(3)}`;
+  const pValue =
+    result.pValue < MIN_PRINTED_P_VALUE
+      ? `p\u00A0<\u00A0${MIN_PRINTED_P_VALUE}`
+      : `p\u00A0=\u00A0${result.pValue.toFixed(3)}`;
   return [
     t('doctorSummary.countsLine', {
       dropDays: t('report.counts.unwellOn', { ...dropDays }),

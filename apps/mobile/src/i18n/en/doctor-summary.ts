@@ -10,7 +10,8 @@ export const doctorSummary = {
   },
   dateRange: '{{start}} – {{end}}',
   stackedDateRange: '{{start}} –\n{{end}}',
-  headline: 'Last 30 days: unwell on {{unwellDays}}, headache on {{headacheDays}}, medication on {{medicationDays}}.',
+  headline:
+    'Last 30 days: unwell on {{unwellDays}}, headache on {{headacheDays}}, headache medicine on {{medicationDays}}.',
   noRecentLogs: 'No logs in the last 30 days.',
   empty: 'Tap a face on Today, and your log will appear here.',
   actualDates:
@@ -24,7 +25,7 @@ export const doctorSummary = {
   impact: 'Impact on the day',
   impactNotLogged: 'Impact on the day: not logged',
   symptoms: 'Symptoms (days in 90): {{list}}',
-  frequency: '{{name}} ({{dayCount}})',
+  frequency: '{{name}}\u00A0({{dayCount}})',
   marks: { unwell: 'Unwell', logged: 'Logged, not unwell', headache: 'Headache', medication: 'Headache medication' },
   noLog: 'No log',
   countsLine: 'Drop days: {{dropDays}}. Other days: {{otherDays}}.',
