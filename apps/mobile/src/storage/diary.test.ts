@@ -1,4 +1,5 @@
 import { createEntryFields } from '@pressure-log/core/entries';
+import fc from 'fast-check';
 import { expect, it, vi } from 'vitest';
 import { MemoryStore } from '../../../../dev/fakes/memory-store';
 import { Diary } from './diary';
@@ -68,4 +69,23 @@ it('does not insert or edit a deleted ID', async () => {
   await diary.insertEntries([{ ...createFields(), id: ids[0] }]);
   await diary.updateEntries(ids, () => ({ face: 1 }));
   expect(listEntries(diary)).toEqual([]);
+});
+
+it('keeps the order of a full sort through any batches of insertions, moves and deletions', async () => {
+  const ids = Array.from({ length: 12 }, () => crypto.randomUUID());
+  const change = fc.record({ id: fc.constantFrom(...ids), ageMs: fc.option(fc.nat(5)) });
+  const toRecord = ({ id, ageMs }) =>
+    ageMs === null
+      ? { type: 'tombstone', id }
+      : { type: 'entry', id, fields: createFields({ loggedFor: NOW - ageMs }), fieldTimestamps: {} };
+  const property = fc.asyncProperty(fc.array(fc.array(change, { maxLength: 5 })), async (batches) => {
+    const { storage, diary } = await createFilledDiary(3);
+    const { locations } = diary.state.getState();
+    for (const batch of batches) {
+      await diary.saveRecords(() => batch.map(toRecord));
+      expect(listEntries(diary)).toEqual(listEntries(await openDiary(storage)));
+    }
+    expect(diary.state.getState().locations).toBe(locations);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 50 });
 });

@@ -30,8 +30,29 @@ function compareEntries(first: Entry, second: Entry): number {
   return second.loggedFor - first.loggedFor || second.createdAt - first.createdAt || (first.id < second.id ? -1 : 1);
 }
 
-function applyChanges(state: DiaryState, changedItems: readonly StoredRecord[]): DiaryState {
-  const changedIds = new Set(changedItems.map((item) => item.record.id));
+/** Returns `items` itself if nothing changes. An insertion at the front, as by a tap, reads no other item. */
+function updateSortedList<T extends { id: string }>(
+  items: readonly T[],
+  removedIds: ReadonlySet<string>,
+  addedItems: T[],
+  compareItems: (first: T, second: T) => number,
+): readonly T[] {
+  const keptItems = removedIds.size === 0 ? items : items.filter(({ id }) => !removedIds.has(id));
+  if (addedItems.length === 0) return keptItems;
+  const mergedItems: T[] = [];
+  let index = 0;
+  for (const item of addedItems.sort(compareItems)) {
+    while (index < keptItems.length && compareItems(keptItems[index]!, item) < 0) mergedItems.push(keptItems[index++]!);
+    mergedItems.push(item);
+  }
+  return mergedItems.concat(keptItems.slice(index));
+}
+
+function applyChanges(
+  state: DiaryState,
+  changedItems: readonly StoredRecord[],
+  replacedItems: readonly StoredRecord[],
+): DiaryState {
   const entries: DiaryEntry[] = [];
   const locations: Location[] = [];
   let { settings } = state;
@@ -40,19 +61,11 @@ function applyChanges(state: DiaryState, changedItems: readonly StoredRecord[]):
     else if (record.type === 'location') locations.push({ id: record.id, ...record.fields });
     else if (record.type === 'settings') settings = record.fields;
   }
-  function replaceItems<T extends { id: string }>(
-    current: readonly T[],
-    changed: T[],
-    compare: (first: T, second: T) => number,
-  ): readonly T[] {
-    const unchanged = current.filter((item) => !changedIds.has(item.id));
-    return changed.length === 0 && unchanged.length === current.length
-      ? current
-      : changed.concat(unchanged).sort(compare);
-  }
+  const getReplacedIds = (type: LiveRecord['type']): Set<string> =>
+    new Set(replacedItems.flatMap(({ record }) => (record.type === type ? record.id : [])));
   return {
-    entries: replaceItems(state.entries, entries, compareEntries),
-    locations: replaceItems(state.locations, locations, compareLocations),
+    entries: updateSortedList(state.entries, getReplacedIds('entry'), entries, compareEntries),
+    locations: updateSortedList(state.locations, getReplacedIds('location'), locations, compareLocations),
     settings,
   };
 }
@@ -70,9 +83,11 @@ export class Diary {
     private readonly records: RecordStore,
     private readonly clock: Clock,
   ) {
-    this.state = createStore(() => applyChanges(EMPTY_STATE, records.listItems()));
-    records.subscribe((changedItems) => {
-      this.state.setState((state) => (changedItems === null ? EMPTY_STATE : applyChanges(state, changedItems)));
+    this.state = createStore(() => applyChanges(EMPTY_STATE, records.listItems(), []));
+    records.subscribe((changedItems, replacedItems) => {
+      this.state.setState((state) =>
+        changedItems === null ? EMPTY_STATE : applyChanges(state, changedItems, replacedItems),
+      );
     });
   }
 

@@ -26,8 +26,8 @@ export interface StoredRecord {
 /** Records are validated before they are written; repeating that for each launch would delay it by seconds. */
 const pageSchema = z.object({ formatVersion: z.literal(FORMAT_VERSION), items: z.array(z.custom<StoredRecord>()) });
 
-/** `changedItems` is null when every record was removed. */
-type ChangeListener = (changedItems: readonly StoredRecord[] | null) => void;
+/** `changedItems` is null when every record was removed. `replacedItems` are the earlier versions that existed. */
+type ChangeListener = (changedItems: readonly StoredRecord[] | null, replacedItems: readonly StoredRecord[]) => void;
 
 /** Holds every record in memory. A change becomes visible only after it is persisted. */
 export class RecordStore {
@@ -95,11 +95,12 @@ export class RecordStore {
         ),
       );
 
+      const replacedItems = changes.flatMap(({ index }) => this.items[index] ?? []);
       for (const { item, index } of changes) {
         this.items[index] = item;
         this.indexById.set(item.record.id, index);
       }
-      for (const listener of this.listeners) listener(changedItems);
+      for (const listener of this.listeners) listener(changedItems, replacedItems);
     });
   }
 
@@ -115,7 +116,7 @@ export class RecordStore {
       await this.storage.clear();
       this.items.length = 0;
       this.indexById.clear();
-      for (const listener of this.listeners) listener(null);
+      for (const listener of this.listeners) listener(null, []);
     });
   }
 }
