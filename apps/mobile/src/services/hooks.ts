@@ -2,6 +2,7 @@ import { findCurrentLocation, type Location } from '@pressure-log/core/locations
 import type { Settings } from '@pressure-log/core/settings';
 import { getTierLimits, isCachedEntitlementActive, type TierLimits } from '@pressure-log/core/tiers';
 import { toLocalDate, type LocalDate } from '@pressure-log/core/time';
+import { useNavigation } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
@@ -9,9 +10,27 @@ import type { DiaryEntry } from '../storage/diary';
 import type { StoredValue } from '../storage/value-store';
 import { useServices } from './context';
 
-/** Returns all entries, newest first, whatever the tier. */
+/**
+ * Returns all entries, newest first, whatever the tier. A screen that is mounted but not focused is updated when it
+ * regains focus, so that a write renders only what the user sees.
+ */
 export function useEntries(): readonly DiaryEntry[] {
-  return useStore(useServices().diary.state, (state) => state.entries);
+  const { state } = useServices().diary;
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (notifyChange: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener('focus', notifyChange);
+      const unsubscribeFromDiary = state.subscribe(() => {
+        if (navigation.isFocused()) notifyChange();
+      });
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromDiary();
+      };
+    },
+    [state, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => state.getState().entries);
 }
 
 export function useLocations(): readonly Location[] {
