@@ -41,7 +41,10 @@ function toNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
   };
 }
 
-/** `onboardedContent` is mounted inside the navigation container once Onboarding is complete. */
+/**
+ * `onboardedContent` is mounted inside the navigation container once Onboarding is complete.
+ * Metro inlines imports at their use, so `getComponent` defers the modules of a screen until it is opened.
+ */
 export function RootNavigator({ onboardedContent }: { onboardedContent: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -60,47 +63,59 @@ export function RootNavigator({ onboardedContent }: { onboardedContent: ReactNod
           <>
             <Stack.Screen
               name="Tabs"
-              component={TabNavigator}
+              getComponent={() => TabNavigator}
               options={{ headerShown: false, title: t('common.appName') }}
             />
             <Stack.Screen
               name="EntryEditor"
-              component={EntryEditorScreen}
+              getComponent={() => EntryEditorScreen}
               options={{ title: t('entryEditor.title') }}
             />
-            <Stack.Screen name="Warning" component={WarningScreen} options={{ headerShown: false }} />
-            <Stack.Screen name="Locations" component={LocationsScreen} options={{ title: t('locations.title') }} />
-            <Stack.Screen name="CountDays" component={CountDaysScreen} options={{ title: t('report.daysTitle') }} />
+            <Stack.Screen name="Warning" getComponent={() => WarningScreen} options={{ headerShown: false }} />
+            <Stack.Screen
+              name="Locations"
+              getComponent={() => LocationsScreen}
+              options={{ title: t('locations.title') }}
+            />
+            <Stack.Screen
+              name="CountDays"
+              getComponent={() => CountDaysScreen}
+              options={{ title: t('report.daysTitle') }}
+            />
             <Stack.Screen
               name="DoctorSummary"
-              component={DoctorSummaryScreen}
+              getComponent={() => DoctorSummaryScreen}
               options={{ title: t('doctorSummary.title') }}
             />
             <Stack.Screen
               name="MonthlyReview"
-              component={MonthlyReviewScreen}
+              getComponent={() => MonthlyReviewScreen}
               options={{ title: t('monthlyReview.title') }}
             />
-            <Stack.Screen name="Export" component={ExportScreen} options={{ title: t('dataExport.title') }} />
-            <Stack.Screen name="Import" component={ImportScreen} options={{ title: t('dataImport.title') }} />
-            <Stack.Screen name="Backup" component={BackupScreen} options={{ title: t('backup.title') }} />
+            <Stack.Screen name="Export" getComponent={() => ExportScreen} options={{ title: t('dataExport.title') }} />
+            <Stack.Screen name="Import" getComponent={() => ImportScreen} options={{ title: t('dataImport.title') }} />
+            <Stack.Screen name="Backup" getComponent={() => BackupScreen} options={{ title: t('backup.title') }} />
             <Stack.Screen
               name="NotificationSettings"
-              component={NotificationSettingsScreen}
+              getComponent={() => NotificationSettingsScreen}
               options={{ title: t('alerts.title') }}
             />
-            <Stack.Screen name="PeriodLog" component={PeriodLogScreen} options={{ title: t('periodLog.title') }} />
-            <Stack.Screen name="Account" component={AccountScreen} options={{ title: t('account.title') }} />
-            <Stack.Screen name="About" component={AboutScreen} options={{ title: t('settings.aboutTitle') }} />
-            <Stack.Screen name="Paywall" component={PaywallScreen} options={{ headerShown: false }} />
+            <Stack.Screen
+              name="PeriodLog"
+              getComponent={() => PeriodLogScreen}
+              options={{ title: t('periodLog.title') }}
+            />
+            <Stack.Screen name="Account" getComponent={() => AccountScreen} options={{ title: t('account.title') }} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} options={{ title: t('settings.aboutTitle') }} />
+            <Stack.Screen name="Paywall" getComponent={() => PaywallScreen} options={{ headerShown: false }} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} options={{ headerShown: false }} />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} options={{ headerShown: false }} />
         )}
         <Stack.Screen
           name="LocationSearch"
           navigationKey={String(isOnboarded)}
-          component={LocationSearchScreen}
+          getComponent={() => LocationSearchScreen}
           options={{ title: t('locations.searchTitle') }}
         />
       </Stack.Navigator>

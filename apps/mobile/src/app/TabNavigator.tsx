@@ -41,11 +41,11 @@ export function TabNavigator(): ReactNode {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, backgroundColor: colors.surface },
       }}
     >
-      <Tab.Screen name="Today" component={TodayScreen} options={createOptions('today', Gauge)} />
-      <Tab.Screen name="Diary" component={DiaryScreen} options={createOptions('diary', BookOpen)} />
-      <Tab.Screen name="Graph" component={GraphScreen} options={createOptions('graph', ChartSpline)} />
-      <Tab.Screen name="Report" component={ReportScreen} options={createOptions('report', ClipboardList)} />
-      <Tab.Screen name="Settings" component={SettingsScreen} options={createOptions('settings', Settings)} />
+      <Tab.Screen name="Today" getComponent={() => TodayScreen} options={createOptions('today', Gauge)} />
+      <Tab.Screen name="Diary" getComponent={() => DiaryScreen} options={createOptions('diary', BookOpen)} />
+      <Tab.Screen name="Graph" getComponent={() => GraphScreen} options={createOptions('graph', ChartSpline)} />
+      <Tab.Screen name="Report" getComponent={() => ReportScreen} options={createOptions('report', ClipboardList)} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} options={createOptions('settings', Settings)} />
     </Tab.Navigator>
   );
 }
