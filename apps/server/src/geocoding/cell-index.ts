@@ -1,12 +1,16 @@
 import { getCellKey, GRID_STEP_DEGREES, snapToGrid, type GridCell } from '@pressure-log/core/pressure';
 import type { City } from './cities';
 import { buildCityIndex } from './city-index';
-import { wrapLongitude } from './longitude';
 
 /** Two cells in each direction: about 55 km. */
 const NEIGHBOUR_OFFSETS_DEGREES = [-2, -1, 0, 1, 2].map((cellCount) => cellCount * GRID_STEP_DEGREES);
 
 export type CellIndex = ReadonlyMap<string, City[]>;
+
+/** Maps a longitude or a difference of longitudes to [-180, 180). */
+function wrapLongitude(degrees: number): number {
+  return ((degrees + 540) % 360) - 180;
+}
 
 export function buildCellIndex(cities: readonly City[]): Promise<CellIndex> {
   return buildCityIndex(cities, (city) => ({

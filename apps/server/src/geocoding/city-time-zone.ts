@@ -1,19 +1,14 @@
-import lookUpTimeZone from '@photostructure/tz-lookup';
+import { find as findTimeZones, setCache } from 'geo-tz/all';
+import { LRUCache } from 'lru-cache';
 import type { City } from './cities';
-import { wrapLongitude } from './longitude';
 
-const BORDER_MARGIN_DEGREES = 0.3;
-const OFFSETS_DEGREES = [-BORDER_MARGIN_DEGREES, 0, BORDER_MARGIN_DEGREES];
+/** The library's default cache is unbounded, and grows to hundreds of megabytes. */
+const MAX_CACHED_BOUNDARY_COUNT = 100;
 
-/**
- * The zone column of the city table is exact at borders but has outdated rows. tz-lookup is current but approximate
- * at borders, so it decides only where the whole surrounding area is in one zone.
- */
+setCache({ store: new LRUCache({ max: MAX_CACHED_BOUNDARY_COUNT }) });
+
+/** The zone in the city table can be outdated, so it decides only offshore and where boundaries overlap. */
 export function resolveCityTimeZone({ lat, lon, timeZone }: City): string {
-  const surroundingZones = new Set(
-    OFFSETS_DEGREES.flatMap((latOffset) =>
-      OFFSETS_DEGREES.map((lonOffset) => lookUpTimeZone(lat + latOffset, wrapLongitude(lon + lonOffset))),
-    ),
-  );
-  return surroundingZones.size === 1 ? lookUpTimeZone(lat, lon) : timeZone;
+  const landZones = findTimeZones(lat, lon).filter((zone) => !zone.startsWith('Etc/'));
+  return landZones.includes(timeZone) ? timeZone : (landZones[0] ?? timeZone);
 }

@@ -37,6 +37,11 @@ describe('GET /geocoding/search', () => {
     { query: 'portland maine usa', expected: { name: 'Portland', region: 'Maine' } },
     { query: 'london canada', expected: { name: 'London', region: 'Ontario' } },
     { query: 'Lévis', expected: { timeZone: 'America/Toronto' } },
+    { query: 'Portland, ME', expected: { region: 'Maine' } },
+    { query: 'Ciudad Juárez', expected: { timeZone: 'America/Ciudad_Juarez' } },
+    { query: 'Coyhaique', expected: { timeZone: 'America/Coyhaique' } },
+    { query: 'Williston, ND', expected: { timeZone: 'America/Chicago' } },
+    { query: 'Sarandë', expected: { timeZone: 'Europe/Tirane' } },
     { query: 'Yuma', expected: { timeZone: 'America/Phoenix' } },
   ])('ranks $expected first for "$query"', async ({ query, expected }) => {
     expect((await searchLocations(query))[0]).toMatchObject(expected);
