@@ -115,7 +115,7 @@ it('moves a diary to a second phone with a code sent by SMTP, signs out, and del
   await newPage.getByTestId('account-email').click();
   await submitCode(newPage, await requestCode(newPage, 'ada@example.com'));
   await expect(newPage.getByRole('dialog')).toContainText('will be stored on the server');
-  await pressButton(newPage, 'Sign in and combine');
+  await pressButton(newPage, 'Agree and sign in');
   await expect(newPage.getByTestId('sync-status')).toContainText('Your logs are synced');
   await expect(newPage.getByTestId('toast')).toContainText('Sync is on for your account');
   await pressButton(newPage, 'Delete account');

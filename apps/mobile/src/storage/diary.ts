@@ -14,6 +14,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RecordStore, StoredRecord } from './record-store';
 
 export type DiaryEntry = Entry & Omit<StoredRecord, 'record'>;
+type DeletionScope = Pick<StoredRecord, 'isAnonymousOnly'>;
 
 /** Each property keeps its identity until it changes. */
 export interface DiaryState {
@@ -155,17 +156,17 @@ export class Diary {
   }
 
   /** Deletes entries or saved locations. The current location must never be deleted: its ID is fixed. */
-  deleteRecords(ids: readonly string[]): Promise<void> {
-    return this.saveRecords(() => ids.map((id) => ({ type: 'tombstone', id })));
+  deleteRecords(ids: readonly string[], scope?: DeletionScope): Promise<void> {
+    return this.saveRecords(() => ids.map((id) => ({ type: 'tombstone', id })), scope);
   }
 
   /** Validates the records and queues those that changed for sync, in one atomic write. */
-  saveRecords(prepareRecords: (now: number) => SyncRecord[]): Promise<void> {
+  saveRecords(prepareRecords: (now: number) => SyncRecord[], scope?: DeletionScope): Promise<void> {
     return this.records.writeItems(() =>
       prepareRecords(this.clock.getTime()).flatMap((record) => {
         const previous = this.records.findItem(record.id)?.record;
         if (previous !== undefined && areRecordsEqual(previous, record)) return [];
-        return { record: syncRecordSchema.parse(record), pendingSync: true };
+        return { record: syncRecordSchema.parse(record), pendingSync: true, ...scope };
       }),
     );
   }

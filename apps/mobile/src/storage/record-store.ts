@@ -21,6 +21,8 @@ export interface StoredRecord {
   rejectionCode?: string;
   /** Set by the store on a tombstone that replaced a record on this phone. */
   deletedType?: LiveRecord['type'];
+  /** Marks a tombstone that does not apply to an account that this phone signs in to later. */
+  isAnonymousOnly?: boolean;
 }
 
 /** Records are validated before they are written; repeating that for each launch would delay it by seconds. */

@@ -1,3 +1,4 @@
+import { resolveRecordId } from '@pressure-log/core/imports';
 import { CURRENT_LOCATION_ID } from '@pressure-log/core/locations';
 import { MAX_ENTRIES_PER_ACCOUNT } from '@pressure-log/core/sync';
 import { DAY_MS } from '@pressure-log/core/time';
@@ -55,6 +56,13 @@ async function createLinkedPhones() {
     first: await createSyncedPhone({ note: 'shared', email }),
     second: await createSyncedPhone({ email }),
   };
+}
+
+async function reinstallApp(phone, { hasConsent }) {
+  await phone.storage.clear();
+  phone.requests.length = 0;
+  await phone.restartApp();
+  await phone.session.setConsent(hasConsent);
 }
 
 async function listServerNotes(phone) {
@@ -298,15 +306,44 @@ describe('signing in', () => {
     expect([phone.getState().consentGiven, phone.listNotes()]).toEqual([true, ['shared']]);
   });
 
-  it('recovers the diary after a reinstall that keeps only the keychain', async () => {
-    const phone = await createSyncedPhone({ note: 'before' });
-    await phone.storage.clear();
-    await phone.restartApp();
-    await phone.session.setConsent(false);
-    await phone.logEntry('after');
-    await phone.session.syncNow();
-    expect(phone.listNotes()).toEqual(['after', 'before']);
-    expect(await listServerNotes(phone)).toEqual(['after', 'before']);
+  it.each([
+    { hasConsent: true, isReinstalled: false },
+    { hasConsent: false, isReinstalled: false },
+    { hasConsent: true, isReinstalled: true },
+  ])(
+    'keeps the entries of an account whose restored copy was cleared first: %o',
+    async ({ hasConsent, isReinstalled }) => {
+      const { email, first } = await createLinkedPhones();
+      const phone = await createSyncedPhone({ note: 'cleared', hasConsent });
+      await phone.diary.saveRecords(() => first.diary.listLiveRecords());
+      expect(await deleteAllLogs(phone)).toBe('done');
+      expect([phone.listNotes(), await listServerNotes(phone)]).toEqual([[], []]);
+      if (isReinstalled) await reinstallApp(phone, { hasConsent });
+      await phone.signIn(email);
+      await first.session.syncNow();
+      expect([phone.listNotes(), first.listNotes()]).toEqual([['shared'], ['shared']]);
+    },
+  );
+
+  it('does not duplicate an entry that was cleared and then restored again', async () => {
+    const { email, first } = await createLinkedPhones();
+    const [record] = first.diary.listLiveRecords();
+    const phone = await createSyncedPhone({});
+    await phone.diary.saveRecords(() => [record]);
+    await deleteAllLogs(phone);
+    await phone.diary.saveRecords(() => [{ ...record, id: resolveRecordId(record.id, phone.diary.findRecord) }]);
+    await phone.signIn(email);
+    await first.session.syncNow();
+    expect([phone.listNotes(), first.listNotes()]).toEqual([['shared'], ['shared']]);
+  });
+
+  it('applies the deletion of a single entry to the account', async () => {
+    const { email, first } = await createLinkedPhones();
+    const phone = await createSyncedPhone({});
+    await phone.diary.saveRecords(() => first.diary.listLiveRecords());
+    await phone.diary.deleteRecords([phone.listEntries()[0].id]);
+    await phone.signIn(email);
+    expect([phone.listNotes(), await listServerNotes(first)]).toEqual([[], []]);
   });
 
   it('neither loses nor duplicates entries after a device transfer that omits the keychain', async () => {
@@ -330,6 +367,39 @@ describe('signing in', () => {
     expect(first.getState()).toMatchObject({ email: null, lastLinkedEmail: null, consentGiven: false });
     expect((await server.sendRequest('POST', '/auth/refresh', { body: { refreshToken } })).status).toBe(401);
   });
+});
+
+describe('a reinstall that keeps only the keychain', () => {
+  it('recovers the diary and resumes uploads with consent', async () => {
+    const phone = await createSyncedPhone({ note: 'before' });
+    await reinstallApp(phone, { hasConsent: true });
+    await phone.logEntry('after');
+    await phone.session.syncNow();
+    expect(phone.listNotes()).toEqual(['after', 'before']);
+    expect(await listServerNotes(phone)).toEqual(['after', 'before']);
+  });
+
+  it.each([
+    { choice: 'a grant', runAction: ({ session }) => session.setConsent(true), phoneCount: 2, serverCount: 2 },
+    { choice: 'a withdrawal', runAction: ({ session }) => session.setConsent(false), phoneCount: 2, serverCount: 0 },
+    { choice: 'deleting all logs', runAction: deleteAllLogs, phoneCount: 0, serverCount: 0 },
+  ])(
+    'recovers the diary but sends no entry without consent, and then applies $choice',
+    async ({ runAction, phoneCount, serverCount }) => {
+      const phone = await createSyncedPhone({ note: 'before' });
+      await reinstallApp(phone, { hasConsent: false });
+      await phone.logEntry('after');
+      await phone.session.syncNow();
+      await phone.restartApp();
+      await phone.session.syncNow();
+      expect([phone.listNotes(), await listServerNotes(phone)]).toEqual([['after', 'before'], ['before']]);
+      expect(listSentRecords(phone)).toEqual([]);
+
+      await runAction(phone);
+      await phone.session.syncNow();
+      expect([phone.listNotes().length, (await listServerNotes(phone)).length]).toEqual([phoneCount, serverCount]);
+    },
+  );
 });
 
 describe('deletion', () => {

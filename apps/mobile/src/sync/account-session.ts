@@ -10,7 +10,7 @@ import { hasErrorCode, type ApiRequest, type HttpClient } from '../api/http-clie
 import type { Adapters } from '../interfaces/adapters';
 import type { RecordStore } from '../storage/record-store';
 import type { ValueStore } from '../storage/value-store';
-import { requiresConsent } from './record-changes';
+import { isUploadAllowed } from './record-changes';
 import { chooseConsent, STORED_SESSION, type StoredSession } from './stored-session';
 import { SyncEngine } from './sync-engine';
 import { TokenProvider } from './token-provider';
@@ -116,8 +116,7 @@ export async function openAccountSession(dependencies: SessionDependencies): Pro
 
     subscribeToSyncTriggers(listener) {
       const unsubscribeFromRecords = records.subscribe((items) => {
-        const { consentGiven } = state.getState();
-        if (items?.some((item) => item.pendingSync && (consentGiven || !requiresConsent(item)))) listener();
+        if (items?.some((item) => item.pendingSync && isUploadAllowed(item, state.getState()))) listener();
       });
       const unsubscribeFromState = state.subscribe((current, previous) => {
         if (isSyncTrigger(current, previous)) listener();
@@ -141,7 +140,12 @@ export async function openAccountSession(dependencies: SessionDependencies): Pro
           http.requestJson({ method: 'PUT', path: '/account/email', body, accessToken }, emailLinkResultSchema),
         );
         if (result.status === 'linked') {
-          await preferences.updateValue(STORED_SESSION, (session) => ({ ...session, email: body.email }));
+          await preferences.updateValue(STORED_SESSION, (session) => ({
+            ...session,
+            email: body.email,
+            // Confirming a merge is agreeing to the consent state that the confirmation named.
+            isConsentUnconfirmed: session.isConsentUnconfirmed && !body.isMergeConfirmed,
+          }));
         }
         return result;
       }),

@@ -15,6 +15,11 @@ const storedSessionSchema = consentSchema.extend({
   entitlement: cachedEntitlementSchema.nullable(),
   /** True until the server has received the consent choice. */
   isConsentPending: z.boolean(),
+  /**
+   * The keychain has reconnected a reinstalled app to an account with consent, but Onboarding's switch was left off.
+   * `consentGiven` stays false, and the server's copy stays, until the user chooses.
+   */
+  isConsentUnconfirmed: z.boolean(),
   cursor: syncRequestSchema.shape.cursor,
   /** The end of the last complete sync since this phone's latest consent choice. */
   lastSyncedAt: instantSchema.nullable(),
@@ -34,6 +39,7 @@ export const STORED_SESSION: StoredValue<StoredSession> = {
     consentGiven: false,
     consentChangedAt: 0,
     isConsentPending: false,
+    isConsentUnconfirmed: false,
     cursor: null,
     lastSyncedAt: null,
   },
@@ -41,12 +47,13 @@ export const STORED_SESSION: StoredValue<StoredSession> = {
 
 /** Repeating the current value is no choice: Onboarding after a reinstall must not withdraw the account's consent. */
 export function chooseConsent(session: StoredSession, consentGiven: boolean, now: number): StoredSession {
-  if (session.consentGiven === consentGiven) return session;
+  if (session.consentGiven === consentGiven && !session.isConsentUnconfirmed) return session;
   return {
     ...session,
     consentGiven,
     consentChangedAt: Math.max(now, session.consentChangedAt + 1),
     isConsentPending: true,
+    isConsentUnconfirmed: false,
     lastSyncedAt: null,
   };
 }
@@ -55,6 +62,9 @@ export function applyAccountState(session: StoredSession, account: AccountState,
   const { id: accountId, email, isPro, proExpiresAt, consentGiven, consentChangedAt } = account;
   // A server with an older choice than this phone knows has lost the newer one, which is therefore sent again.
   const isConsentPending = session.isConsentPending || consentChangedAt < session.consentChangedAt;
+  const isFirstReply = session.entitlement === null;
+  const isConsentUnconfirmed =
+    consentGiven && !session.consentGiven && !isConsentPending && (isFirstReply || session.isConsentUnconfirmed);
   return {
     ...session,
     accountId,
@@ -62,7 +72,8 @@ export function applyAccountState(session: StoredSession, account: AccountState,
     lastLinkedEmail: email ?? session.lastLinkedEmail,
     entitlement: { isPro, proExpiresAt, confirmedAt: now },
     isConsentPending,
-    ...(!isConsentPending && { consentGiven, consentChangedAt }),
+    isConsentUnconfirmed,
+    ...(!isConsentPending && !isConsentUnconfirmed && { consentGiven, consentChangedAt }),
   };
 }
 

@@ -11,7 +11,7 @@ import chunk from 'lodash/chunk';
 import { hasErrorCode, type HttpClient } from '../api/http-client';
 import type { RecordStore, StoredRecord } from '../storage/record-store';
 import type { ValueStore } from '../storage/value-store';
-import { prepareMergedItems, requiresConsent, selectUploadPage } from './record-changes';
+import { isUploadAllowed, prepareMergedItems, selectUploadPage } from './record-changes';
 import { applyAccountState, STORED_SESSION, type StoredSession } from './stored-session';
 import type { TokenProvider } from './token-provider';
 
@@ -55,11 +55,10 @@ export class SyncEngine {
   }
 
   private selectPage(): SyncRecord[] {
-    const { consentGiven, isConsentPending } = this.getSession();
-    const hasConsent = consentGiven && !isConsentPending;
+    const session = this.getSession();
     return selectUploadPage(
       this.dependencies.records.listItems(),
-      (item) => (hasConsent || !requiresConsent(item)) && !this.rejectedRecords.has(item.record),
+      (item) => isUploadAllowed(item, session) && !this.rejectedRecords.has(item.record),
     );
   }
 
@@ -102,14 +101,14 @@ export class SyncEngine {
     const isNewEpoch = response.cursor.epoch !== cursor?.epoch;
     // Records and cursor are separate writes. An interruption between them must cause a full comparison: with an
     // outdated cursor, a server restore could lose acknowledged records undetected.
-    if (isNewEpoch || response.records.length > 0)
-      await this.updateSession((session) => ({ ...session, cursor: null }));
-    if (isNewEpoch) await this.markAllPending();
-    await this.writeItems(() => prepareMergedItems(records, response.records));
-    await this.markRejected(sentRecords, response.rejections);
+    const changesRecords = isNewEpoch || response.records.length > 0;
     await this.updateSession((session, now) =>
-      applyAccountState({ ...session, cursor: response.cursor }, response.account, now),
+      applyAccountState({ ...session, cursor: changesRecords ? null : cursor }, response.account, now),
     );
+    if (isNewEpoch) await this.markAllPending();
+    await this.writeItems(() => prepareMergedItems(records, response));
+    await this.markRejected(sentRecords, response.rejections);
+    await this.updateSession((session) => ({ ...session, cursor: response.cursor }));
     return response;
   }
 
@@ -119,7 +118,7 @@ export class SyncEngine {
     this.resetRejections();
     const acknowledgedIds = records.listItems().flatMap((item) => (item.pendingSync ? [] : item.record.id));
     for (const ids of chunk(acknowledgedIds, SYNC_PAGE_RECORD_COUNT)) {
-      await this.writeItems(() => ids.map((id) => ({ record: records.findItem(id)!.record, pendingSync: true })));
+      await this.writeItems(() => ids.map((id) => ({ ...records.findItem(id)!, pendingSync: true })));
     }
   }
 
@@ -127,11 +126,12 @@ export class SyncEngine {
     return this.writeItems(() =>
       rejections.flatMap(({ index, code }) => {
         const record = sentRecords[index]!;
-        const isEditedSinceSent = this.dependencies.records.findItem(record.id)?.record !== record;
+        const item = this.dependencies.records.findItem(record.id);
+        const isEditedSinceSent = item?.record !== record;
         // Missing consent is a state of the account, which the same response reports, not a fault of the record.
         if (code === 'consent_required' || isEditedSinceSent) return [];
         this.rejectedRecords.add(record);
-        return { record, pendingSync: true, rejectionCode: code };
+        return { ...item, pendingSync: true, rejectionCode: code };
       }),
     );
   }

@@ -24,7 +24,8 @@ const mergeAccounts: AccountMergeHandler = async (transaction, { mergedAccountId
       maxVersion,
       limit: MAX_SYNC_RECORD_COUNT,
     });
-    const records = page.map(({ record }) => record);
+    // The merged account's phone uploads those of its tombstones that apply to the surviving account.
+    const records = page.flatMap(({ record }) => (record.type === 'tombstone' ? [] : record));
     // No limit applies: the server may hold the only copy of a record.
     await storeRecords(transaction, await lockAccount(transaction, survivingAccountId), records, {});
     afterVersion = page.at(-1)?.version ?? maxVersion;

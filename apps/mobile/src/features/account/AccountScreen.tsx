@@ -1,9 +1,11 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/context';
 import { ListSection, Screen, SwitchRow, useConfirmation, useReportWriteFailure } from '../../ui';
 import { DeletionSection } from './DeletionSection';
+import { DestructiveRow } from './DestructiveRow';
 import { EmailSection } from './EmailSection';
 import { RejectedEntriesSection } from './RejectedEntriesSection';
 import { SyncStatusCard } from './SyncStatusCard';
@@ -13,7 +15,7 @@ export function AccountScreen(): ReactNode {
   const requestConfirmation = useConfirmation();
   const reportWriteFailure = useReportWriteFailure();
   const { session } = useServices();
-  const consentGiven = useStore(session.state, (state) => state.consentGiven);
+  const { consentGiven, isConsentUnconfirmed } = useStore(session.state);
 
   async function withdrawConsent(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -36,6 +38,9 @@ export function AccountScreen(): ReactNode {
           isOn={consentGiven}
           onChange={(isOn) => reportWriteFailure(isOn ? session.setConsent(true) : withdrawConsent())}
         />
+        {isConsentUnconfirmed && (
+          <DestructiveRow icon={CloudOff} title={t('account.consent.withdraw')} runAction={withdrawConsent} />
+        )}
       </ListSection>
       <EmailSection />
       <DeletionSection />

@@ -18,9 +18,10 @@ export function DeletionSection(): ReactNode {
   const isOnline = useIsOnline();
 
   async function deleteLogs(): Promise<void> {
+    const { email } = session.state.getState();
     const isConfirmed = await requestConfirmation({
       title: t('account.deleteLogs.title'),
-      message: t('account.deleteLogs.message'),
+      message: t(email === null ? 'account.deleteLogs.message' : 'account.deleteLogs.linkedMessage'),
       confirmLabel: t('account.deleteLogs.label'),
       isDestructive: true,
     });

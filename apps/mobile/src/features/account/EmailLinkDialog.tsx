@@ -69,7 +69,7 @@ export function EmailLinkDialog({ title, initialEmail, onClose }: EmailLinkDialo
           <Text>{t(step.consentGiven ? 'account.email.mergeConsent' : 'account.email.mergeWithoutConsent')}</Text>
           <FieldError message={describeEmailError(t, verification.error)} />
           <Button
-            label={t('account.email.merge')}
+            label={t(step.consentGiven ? 'account.email.agreeAndMerge' : 'account.email.merge')}
             isBusy={verification.isPending}
             onPress={() => verification.mutate(step.code)}
           />

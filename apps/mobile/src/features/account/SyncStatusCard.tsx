@@ -13,16 +13,17 @@ import { useSyncSummary } from './use-sync-summary';
 export function SyncStatusCard(): ReactNode {
   const { t } = useTranslation();
   const { session } = useServices();
-  const { consentGiven, isConsentPending, lastSyncedAt, syncStatus } = useStore(session.state);
+  const { consentGiven, isConsentPending, isConsentUnconfirmed, lastSyncedAt, syncStatus } = useStore(session.state);
   const summary = useSyncSummary();
   const isOnline = useIsOnline();
   const pendingEntries = useEntries().filter((entry) => entry.pendingSync);
 
   if (!consentGiven) {
+    const storageStatus = isConsentUnconfirmed ? 'unconfirmed' : 'phoneOnly';
     return (
       <Card testID="sync-status" icon={Smartphone} title={summary}>
         <Text color="secondaryText">
-          {t(isConsentPending ? 'account.status.withdrawalPendingDetail' : 'account.status.phoneOnlyDetail')}
+          {t(`account.status.${isConsentPending ? 'withdrawalPending' : storageStatus}Detail`)}
         </Text>
       </Card>
     );

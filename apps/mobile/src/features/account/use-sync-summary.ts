@@ -9,9 +9,10 @@ import { useTimeZone, useToday } from '../../services/hooks';
 export function useSyncSummary(): string {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
-  const { consentGiven, isConsentPending, lastSyncedAt } = useStore(useServices().session.state);
+  const { consentGiven, isConsentPending, isConsentUnconfirmed, lastSyncedAt } = useStore(useServices().session.state);
   const timeZone = useTimeZone();
   const today = useToday();
+  if (isConsentUnconfirmed) return t('account.status.unconfirmed');
   if (!consentGiven) return t(isConsentPending ? 'account.status.withdrawalPending' : 'account.status.phoneOnly');
   if (lastSyncedAt === null) return t('account.status.neverSynced');
   const { date, time } = toLocalDateTime(lastSyncedAt, timeZone);

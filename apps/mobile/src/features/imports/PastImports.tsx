@@ -3,12 +3,13 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
 import { useEntries } from '../../services/hooks';
+import { deleteEntriesInBulk } from '../../sync/bulk-deletion';
 import { Button, ListRow, ListSection, useConfirmation, useReportWriteFailure, useToast } from '../../ui';
 import { usePeriodFormatter } from './use-period-formatter';
 
 export function PastImports(): ReactNode {
   const { t } = useTranslation();
-  const { diary } = useServices();
+  const services = useServices();
   const entries = useEntries();
   const formatPeriod = usePeriodFormatter();
   const requestConfirmation = useConfirmation();
@@ -25,7 +26,7 @@ export function PastImports(): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await diary.deleteRecords(entryIds);
+    await deleteEntriesInBulk(services, entryIds);
     showToast({ message: t('dataImport.past.removed', { count }) });
   }
 

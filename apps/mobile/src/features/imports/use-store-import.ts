@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/context';
+import { deleteEntriesInBulk } from '../../sync/bulk-deletion';
 import { useReportWriteFailure, useToast } from '../../ui';
 import { storeImport } from './store-import';
 import { useProgress } from './use-progress';
@@ -19,7 +20,7 @@ export function useStoreImport(): {
   progress: number;
 } {
   const { t } = useTranslation();
-  const { diary, adapters } = useServices();
+  const { diary, session, adapters } = useServices();
   const navigation = useRootNavigation();
   const showToast = useToast();
   const reportWriteFailure = useReportWriteFailure();
@@ -31,7 +32,10 @@ export function useStoreImport(): {
     onSuccess: (entryIds) =>
       showToast({
         message: t('dataImport.imported', { count: entryIds.length }),
-        action: { label: t('common.undo'), onPress: () => reportWriteFailure(diary.deleteRecords(entryIds)) },
+        action: {
+          label: t('common.undo'),
+          onPress: () => reportWriteFailure(deleteEntriesInBulk({ diary, session }, entryIds)),
+        },
       }),
     onError: () => showToast({ message: t('dataImport.storeFailed') }),
   });

@@ -5,6 +5,8 @@ export const account = {
     phoneOnlyDetail: 'They are part of your phone’s own backup, if that is on. They are not stored on our server.',
     withdrawalPending: 'Sync is off',
     withdrawalPendingDetail: 'The server’s copy of your logs will be deleted as soon as this phone connects.',
+    unconfirmed: 'New logs are on this phone only',
+    unconfirmedDetail: 'The server still has the logs from before you reinstalled the app.',
     synced: 'Your logs are synced',
     syncing: 'Syncing…',
     waiting_one: '{{count, number}} log waiting to sync',
@@ -39,6 +41,13 @@ export const account = {
     withdrawMessage:
       'The server’s copy is deleted. Each of your phones keeps the logs it has, but they no longer sync, and signing in on a new phone will not bring them back.',
     withdraw: 'Delete the server’s copy',
+    afterReinstall: {
+      title: 'Keep storing your logs?',
+      message:
+        'Before you reinstalled the app, your logs were stored on the server. They are coming back to this phone. Logs are health data, so new ones stay here unless you agree to store them too.',
+      confirmLabel: 'Store my logs on the server',
+      cancelLabel: 'Not now',
+    },
   },
   email: {
     section: 'Email',
@@ -61,11 +70,12 @@ export const account = {
     useOtherEmail: 'Use another email',
     mergeTitle: 'Sign in to your account?',
     mergeMessage:
-      '{{email}} already has an account. Its logs, locations and subscription will be combined with those on this phone. No log is deleted.',
+      '{{email}} already has an account. Its logs, locations and subscription will be combined with those on this phone. Logs that were deleted from the account stay deleted.',
     mergeConsent: 'Logs from every phone on this account, including this one, will be stored on the server.',
     mergeWithoutConsent:
       'This account does not store logs on the server, so each phone keeps its own until you turn that on.',
     merge: 'Sign in and combine',
+    agreeAndMerge: 'Agree and sign in',
     linked: 'Signed in as {{email}}',
   },
   errors: {
@@ -95,7 +105,9 @@ export const account = {
     label: 'Delete all logs',
     title: 'Delete all logs?',
     message:
-      'Every log is deleted from this phone, from the server and from phones that sync with it. Your settings, locations and period log stay. This cannot be undone.',
+      'Every log is deleted from this phone, along with its copy on the server. Your settings, locations and period log stay. This cannot be undone.',
+    linkedMessage:
+      'Every log is deleted from this phone, from the server, and from your other phones when they next sync logs. Your settings, locations and period log stay. This cannot be undone.\n\nTo clear only this phone, sign out instead.',
     done: 'All logs deleted',
     queued: 'Deleted from this phone. The server’s copy will be deleted at the next sync.',
   },

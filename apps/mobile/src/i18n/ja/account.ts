@@ -8,6 +8,8 @@ export const account: Translation<typeof en.account> = {
     phoneOnlyDetail: '端末のバックアップがオンなら、そこに含まれます。サーバーには保存されません。',
     withdrawalPending: '同期はオフです',
     withdrawalPendingDetail: 'サーバー上の記録は、この端末が接続しだい削除されます。',
+    unconfirmed: '新しい記録はこの端末だけに保存中',
+    unconfirmedDetail: '再インストール前の記録は、サーバーに残っています。',
     synced: '記録は同期済みです',
     syncing: '同期中…',
     waiting_other: '{{count, number}}件の記録が同期待ちです',
@@ -40,6 +42,13 @@ export const account: Translation<typeof en.account> = {
     withdrawMessage:
       'サーバー上の記録を削除します。各端末の記録は残りますが同期されなくなり、新しい端末でサインインしても復元できません。',
     withdraw: 'サーバー上の記録を削除',
+    afterReinstall: {
+      title: 'サーバーへの保存を続けますか？',
+      message:
+        '再インストール前の記録がサーバーにあるため、この端末に復元します。記録は健康に関する情報です。同意するまで、新しい記録はこの端末だけに保存します。',
+      confirmLabel: '記録をサーバーに保存する',
+      cancelLabel: '今はしない',
+    },
   },
   email: {
     section: 'メールアドレス',
@@ -62,10 +71,11 @@ export const account: Translation<typeof en.account> = {
     useOtherEmail: '別のアドレスを使う',
     mergeTitle: 'サインインしますか？',
     mergeMessage:
-      '{{email}} のアカウントがすでにあります。記録、地点、サブスクリプションを、この端末のものと1つにまとめます。記録は削除されません。',
+      '{{email}} のアカウントがすでにあります。記録、地点、サブスクリプションを、この端末のものと1つにまとめます。アカウントから削除済みの記録は、削除されたままになります。',
     mergeConsent: 'この端末を含め、このアカウントを使うすべての端末の記録がサーバーに保存されます。',
     mergeWithoutConsent: 'このアカウントは記録をサーバーに保存していません。オンにするまで、記録は端末ごとに残ります。',
     merge: 'サインインしてまとめる',
+    agreeAndMerge: '同意してサインイン',
     linked: '{{email}} でサインインしました',
   },
   errors: {
@@ -94,7 +104,9 @@ export const account: Translation<typeof en.account> = {
     label: 'すべての記録を削除',
     title: 'すべての記録を削除しますか？',
     message:
-      'この端末、サーバー、同期しているほかの端末から、すべての記録を削除します。設定、地点、生理の記録は残ります。元に戻すことはできません。',
+      'この端末のすべての記録と、サーバー上のそのコピーを削除します。設定、地点、生理の記録は残ります。元に戻すことはできません。',
+    linkedMessage:
+      'この端末とサーバーから、すべての記録を削除します。ほかの端末からも、次に記録を同期したときに削除されます。設定、地点、生理の記録は残ります。元に戻すことはできません。\n\nこの端末だけを消去するには、サインアウトしてください。',
     done: 'すべての記録を削除しました',
     queued: 'この端末から削除しました。サーバー上の記録は次の同期で削除されます。',
   },
