@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: spacing.xs },
   titleRow: { justifyContent: 'space-between', rowGap: 0 },
   doseRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  doseText: { flex: 1 },
+  doseText: { flex: 1, minWidth: 0 },
 });
