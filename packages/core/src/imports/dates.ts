@@ -8,7 +8,8 @@ import {
   type LocalDateTime,
   type LocalTime,
 } from '../time';
-import { RowError } from './model';
+import { RowError, type ReportProgress } from './model';
+import { processItems } from './process-items';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -118,23 +119,23 @@ export function toInstantAtOffset({ date, time }: LocalDateTime, utcOffsetMinute
  * Settles the order of dates such as "1/2/2022" from all date cells of a file. `question` is null if they settle
  * it; otherwise `order` is provisional.
  */
-export function detectDateOrder(
+export async function detectDateOrder(
   cells: readonly string[],
   candidateOrders: readonly DateOrder[],
   today: LocalDate,
-): { order: DateOrder; question: DateOrderQuestion | null } {
+  reportProgress: ReportProgress,
+): Promise<{ order: DateOrder; question: DateOrderQuestion | null }> {
   const endOfYear = `${today.slice(0, 4)}-12-31`;
-  const cellsByText = new Map(cells.map((cell) => [extractDateText(cell), cell]));
-  const samples = [...cellsByText]
-    .filter(([text]) => ORDERED_DATE_PATTERN.test(text))
-    .map(([text, example]): DateOrderQuestion => ({
-      example,
-      answers: candidateOrders.flatMap((order) => {
-        const date = parseDateText(text, order);
-        return date === null || date > endOfYear ? [] : { order, date };
-      }),
-    }))
-    .filter(({ answers }) => answers.length > 0);
+  const samples: DateOrderQuestion[] = [];
+  await processItems([...new Set(cells)], reportProgress, (cell) => {
+    const text = extractDateText(cell);
+    if (!ORDERED_DATE_PATTERN.test(text)) return;
+    const answers = candidateOrders.flatMap((order) => {
+      const date = parseDateText(text, order);
+      return date === null || date > endOfYear ? [] : { order, date };
+    });
+    if (answers.length > 0) samples.push({ example: cell.trim(), answers });
+  });
   const countMatches = (order: DateOrder): number =>
     samples.filter(({ answers }) => answers.some((answer) => answer.order === order)).length;
   const rankedOrders = [...candidateOrders].sort((first, second) => countMatches(second) - countMatches(first));

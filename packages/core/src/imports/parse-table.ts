@@ -2,7 +2,7 @@ import { v5 as createNameUuid } from 'uuid';
 import { doseSchema, entryFieldsSchema, MAX_DOSES_PER_ENTRY } from '../entries';
 import { addDays, type LocalDate } from '../time';
 import { joinNoteLines } from './cells';
-import { readCell, type CsvRow } from './csv';
+import type { CsvRow } from './csv';
 import { DATE_ORDERS, detectDateOrder, type DateOrder, type DateOrderQuestion } from './dates';
 import { createBearableReader } from './formats/bearable';
 import { createDaylioReader } from './formats/daylio';
@@ -12,10 +12,10 @@ import { createPressureLogReader } from './formats/pressure-log';
 import { createSpreadsheetReader } from './formats/spreadsheet';
 import { listRatingColumns, type RatingColumn } from './formats/spreadsheet-layout';
 import { RowError, type ImportFormat, type ImportRow, type ReportProgress, type RowProblem } from './model';
+import { processItems } from './process-items';
 
 /** Stored fingerprints depend on this value. */
 const FINGERPRINT_NAMESPACE = '6f1d2c0e-8a57-4b39-9c41-3e7b5d90a2f8';
-const ROWS_PER_PROGRESS_REPORT = 250;
 
 const READER_FACTORIES: Record<ImportFormat, (table: ImportTable, ratingColumn: RatingColumn | null) => RowReader> = {
   migraineBuddy: createMigraineBuddyReader,
@@ -67,8 +67,9 @@ export async function parseImportTable(
   const ratingColumns = format === 'spreadsheet' ? listRatingColumns(table) : [];
   const ratingColumn = options.ratingColumn ?? ratingColumns[0] ?? null;
   const reader = READER_FACTORIES[format](table, ratingColumn);
-  const dateCells = table.rows.map((row) => readCell(row, reader.dateColumn));
-  const { order, question } = detectDateOrder(dateCells, reader.dateOrders ?? DATE_ORDERS, today);
+  const dateCells = table.rows.map(({ cells }) => cells[reader.dateColumn] ?? '');
+  const dateOrders = reader.dateOrders ?? DATE_ORDERS;
+  const { order, question } = await detectDateOrder(dateCells, dateOrders, today, () => reportProgress(0));
 
   const rowsByFingerprint = new Map<string, IdentifiedRow>();
   const contentHashes = new Set<string>();
@@ -90,19 +91,12 @@ export async function parseImportTable(
     rowsByFingerprint.set(fingerprint, { ...row, id, fingerprint });
   }
 
-  async function addRows<T extends { lineNumber: number }>(
-    items: readonly T[],
-    readItem: (item: T) => ImportRow | null,
-    reportItemProgress: ReportProgress,
-  ): Promise<void> {
-    for (const [index, item] of items.entries()) {
-      if (index % ROWS_PER_PROGRESS_REPORT === 0) await reportItemProgress(index / items.length);
-      try {
-        addRow(readItem(item));
-      } catch (error) {
-        if (!(error instanceof RowError)) throw error;
-        problems.push({ lineNumber: item.lineNumber, code: error.code, value: error.value });
-      }
+  function addRowOrProblem(lineNumber: number, getRow: () => ImportRow | null): void {
+    try {
+      addRow(getRow());
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      problems.push({ lineNumber, code: error.code, value: error.value });
     }
   }
 
@@ -113,11 +107,11 @@ export async function parseImportTable(
     return reader.readRow(row, options.dateOrder ?? order);
   }
 
-  await addRows(table.rows, readRow, reportProgress);
-  await addRows(
+  await processItems(table.rows, reportProgress, (row) => addRowOrProblem(row.lineNumber, () => readRow(row)));
+  await processItems(
     reader.listCombinedRows?.() ?? [],
-    (row) => row,
     () => reportProgress(1),
+    (row) => addRowOrProblem(row.lineNumber, () => row),
   );
   return {
     rows: [...rowsByFingerprint.values()],

@@ -13,13 +13,12 @@ export function FileImport({ file, onPickFile }: { file: PickedFile; onPickFile:
   const { t } = useTranslation();
   const [options, setOptions] = useState<ParseOptions>({});
   const { content, error, progress } = useImportFile(file, options);
-  const pickButton = <Button testID="import-choose" label={t('dataImport.chooseAnother')} onPress={onPickFile} />;
 
   if (error !== null) {
     const { code, detail } = error instanceof ImportFileError ? error : ({ code: 'unreadable', detail: '' } as const);
     const message = t(`dataImport.fileErrors.${code}`, { detail, megabytes: MAX_FILE_MEGABYTES });
     return (
-      <Screen footer={pickButton}>
+      <Screen footer={<Button testID="import-choose" label={t('dataImport.chooseAnother')} onPress={onPickFile} />}>
         <View role="alert">
           <EmptyState icon={FileX} title={t('dataImport.fileErrors.title')} message={message} />
         </View>
@@ -34,7 +33,7 @@ export function FileImport({ file, onPickFile }: { file: PickedFile; onPickFile:
       fileName={file.name}
       options={options}
       onChangeOptions={setOptions}
-      pickButton={pickButton}
+      onPickFile={onPickFile}
     />
   );
 }

@@ -22,8 +22,7 @@ interface ImportPreviewProps extends ImportFile {
   fileName: string;
   options: ParseOptions;
   onChangeOptions: (options: ParseOptions) => void;
-  /** Replaces the main action if the file has nothing to add. */
-  pickButton: ReactNode;
+  onPickFile: () => void;
 }
 
 export function ImportPreview({
@@ -33,7 +32,7 @@ export function ImportPreview({
   isOutdated,
   options,
   onChangeOptions,
-  pickButton,
+  onPickFile,
 }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
   const { diary } = useServices();
@@ -57,6 +56,15 @@ export function ImportPreview({
   const choices = { location: location ?? { cell: null, timeZone }, faces, medicineClasses, confirmedActivities };
   const needsDateOrder = dateOrderQuestion !== null && options.dateOrder === undefined;
   const needsFaces = plan.ratings.some((rating) => rating.face === null && !faces.has(getRatingKey(rating)));
+  const hasNewRows = plan.newRows.length > 0 || needsDateOrder;
+  const pickButton = (
+    <Button
+      testID="import-choose"
+      variant={hasNewRows ? 'plain' : 'primary'}
+      label={t('dataImport.chooseAnother')}
+      onPress={onPickFile}
+    />
+  );
   const confirmation = (
     <>
       {(needsDateOrder || needsFaces) && (
@@ -75,7 +83,7 @@ export function ImportPreview({
   );
 
   return (
-    <Screen footer={plan.newRows.length > 0 || needsDateOrder ? confirmation : pickButton}>
+    <Screen footer={hasNewRows ? confirmation : pickButton}>
       <View testID="import-preview" style={styles.sections}>
         <SummaryCard
           fileName={fileName}
@@ -114,6 +122,7 @@ export function ImportPreview({
         <ProblemSection problems={parsed.problems} />
         <OmittedSection counts={parsed.omittedCounts} />
       </View>
+      {hasNewRows && pickButton}
     </Screen>
   );
 }

@@ -90,8 +90,8 @@ export const dataImport = {
     dose: 'Medicine: {{name}}',
   },
   medicines: {
-    title: 'What kind of medicine is this?',
-    choose: 'Choose a kind',
+    title: 'What type of medicine is this?',
+    choose: 'Choose a type',
     hint: 'The name alone does not tell us. Without a choice it is saved as Other, which has no overuse limit.',
   },
   problems: {

@@ -2,7 +2,8 @@ import { FACES, type Face } from '@pressure-log/core/entries';
 import { getRatingKey, type ImportFormat, type Rating } from '@pressure-log/core/imports';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, FaceIcon, FacePicker, ListRow, ListSection, Text } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { Card, FaceIcon, FacePicker, ListRow, ListSection, spacing, Text } from '../../../ui';
 import { usePagination } from './use-pagination';
 
 interface RatingProps {
@@ -28,13 +29,15 @@ export function UnknownRatingCards({
             : t('dataImport.unknownRatings.mood', { label: rating.value });
         return (
           <Card key={key} title={question}>
-            <FacePicker
-              label={question}
-              testIdPrefix="import-face"
-              faceSize={36}
-              selectedFace={faces.get(key) ?? null}
-              onSelect={(face) => onChange(new Map(faces).set(key, face))}
-            />
+            <View style={styles.faces}>
+              <FacePicker
+                label={question}
+                testIdPrefix="import-face"
+                faceSize={36}
+                selectedFace={faces.get(key) ?? null}
+                onSelect={(face) => onChange(new Map(faces).set(key, face))}
+              />
+            </View>
           </Card>
         );
       })}
@@ -82,3 +85,5 @@ export function FaceMappingSection({ format, ratings, faces }: RatingProps & { f
     </ListSection>
   );
 }
+
+const styles = StyleSheet.create({ faces: { marginHorizontal: -spacing.sm } });
