@@ -2,7 +2,7 @@ export const dataImport = {
   title: 'Import a diary',
   rowSubtitle: 'From Migraine Buddy, Daylio, Bearable or a spreadsheet',
   introduction: {
-    title: 'Start with the history you already have',
+    title: 'Bring your history with you',
     message:
       'We look up the pressure for your past days, so you can see your counts today. You check everything before it is saved.',
   },

@@ -129,8 +129,8 @@ export const dataImport: Translation<typeof en.dataImport> = {
   past: {
     title: 'これまでの取り込み',
     logCount_other: '{{count, number}}件の記録',
-    undoLabel: '{{period}}の取り込みを元に戻す',
-    undoTitle: 'この取り込みを元に戻しますか？',
+    undoLabel: '{{period}}の取り込みを取り消す',
+    undoTitle: 'この取り込みを取り消しますか？',
     undoMessage: '取り込んだ記録を、その後の編集も含めて削除します。ほかの記録は残ります。',
     remove_other: '{{count, number}}件を削除',
     removed_other: '{{count, number}}件を削除しました',
