@@ -5,7 +5,7 @@ import { HttpError } from '../http/errors';
 import type { RenderResult } from './pdf.worker';
 
 const MAX_THREAD_COUNT = 2;
-const MAX_QUEUE_LENGTH = 8;
+const MAX_THREAD_HEAP_MB = 384;
 const IDLE_TIMEOUT_MS = 60_000;
 
 export interface PdfPool {
@@ -24,13 +24,12 @@ export function createPdfPool(): PdfPool {
         // One core stays free for the API.
         maxThreads: Math.max(1, Math.min(MAX_THREAD_COUNT, availableParallelism() - 1)),
         idleTimeout: IDLE_TIMEOUT_MS,
+        resourceLimits: { maxOldGenerationSizeMb: MAX_THREAD_HEAP_MB },
       });
-      if (pool.queueSize >= MAX_QUEUE_LENGTH) {
-        throw new HttpError(503, 'export_queue_full', `${MAX_QUEUE_LENGTH} exports are queued`, {
-          'retry-after': '30',
-        });
-      }
-      const result = await pool.run(requestJson, { signal }).catch((error: unknown) => {
+      const result = await pool.run(requestJson, { signal }).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') {
+          throw new HttpError(413, 'export_too_large', `Rendering needs more than ${MAX_THREAD_HEAP_MB} MB of memory`);
+        }
         throw signal.aborted ? new HttpError(400, 'request_aborted', 'The client closed the connection') : error;
       });
       if ('pdf' in result) return result.pdf;

@@ -1,10 +1,26 @@
+import { finished } from 'node:stream';
 import { MAX_PDF_REQUEST_BYTES, pdfRequestSchema } from '@pressure-log/core/exports';
 import { getTierLimits } from '@pressure-log/core/tiers';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { isAccountPro } from '../billing';
 import type { FeatureContext, HttpApp } from '../feature';
 import { HttpError } from '../http/errors';
 import type { PdfPool } from './pdf-pool';
+
+const MAX_CONCURRENT_EXPORT_COUNT = 8;
+
+/** The hook runs before the body is read, so it also bounds the memory of the bodies. */
+function createAdmissionHook(): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
+  let exportCount = 0;
+  return async (_request, reply) => {
+    if (exportCount >= MAX_CONCURRENT_EXPORT_COUNT) {
+      throw new HttpError(503, 'export_queue_full', `${exportCount} exports are in progress`, { 'retry-after': '30' });
+    }
+    exportCount++;
+    // Unlike a close listener, this also fires if the client disconnected during authentication.
+    finished(reply.raw, () => exportCount--);
+  };
+}
 
 export function registerExportRoutes(app: HttpApp, context: FeatureContext, pool: PdfPool): void {
   async function requireExportTier({ accountId }: FastifyRequest): Promise<void> {
@@ -19,7 +35,7 @@ export function registerExportRoutes(app: HttpApp, context: FeatureContext, pool
   app.route<{ Body: Buffer | undefined }>({
     method: 'POST',
     url: '/exports',
-    onRequest: [context.authenticateRequest, requireExportTier],
+    onRequest: [context.authenticateRequest, requireExportTier, createAdmissionHook()],
     bodyLimit: MAX_PDF_REQUEST_BYTES,
     schema: { summary: 'Render entries as application/pdf, storing nothing', body: pdfRequestSchema },
     validatorCompiler: () => () => true,
