@@ -1,3 +1,4 @@
+import { MAX_DOSES_PER_ENTRY } from '@pressure-log/core/entries';
 import {
   SYNC_PAGE_RECORD_COUNT,
   syncRecordSchema,
@@ -7,12 +8,26 @@ import {
   type SyncResponse,
 } from '@pressure-log/core/sync';
 import { eq } from 'drizzle-orm';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { createUnauthorizedError, lockAccount, toAccountState, type Caller } from '../accounts';
 import { sessions } from '../database/schema/accounts';
 import type { BaseDependencies } from '../feature';
 import { listChangedRecords } from './record-tables';
 import { RECORD_LIMITS, storeRecords } from './store-records';
+
+/** `doses` is the longest array of any record. */
+const MAX_ARRAY_LENGTH = MAX_DOSES_PER_ENTRY;
+
+function hasBoundedArrays(record: unknown): boolean {
+  const fieldValues = Object.values((record as { fields?: object } | null)?.fields ?? {});
+  return fieldValues.every((value) => !Array.isArray(value) || value.length <= MAX_ARRAY_LENGTH);
+}
+
+/** Zod reports every item of an array before it checks the length: 2 MB of invalid items are 2 million issues. */
+const pushedRecordSchema = z
+  .unknown()
+  .refine(hasBoundedArrays, { path: ['fields'], error: `Expected arrays of at most ${MAX_ARRAY_LENGTH} items` })
+  .pipe(syncRecordSchema);
 
 /** Returns the cursor to pull from: `requested` if this database has issued it to the phone, otherwise version 0. */
 function resolveCursor(requested: SyncCursor | null, highestIssued: SyncCursor): SyncCursor {
@@ -32,7 +47,7 @@ export function exchangeRecords(
   caller: Caller,
   request: SyncRequest,
 ): Promise<SyncResponse> {
-  const parseResults = request.records.map((record) => syncRecordSchema.safeParse(record));
+  const parseResults = request.records.map((record) => pushedRecordSchema.safeParse(record));
   const validRecords = parseResults.flatMap((result) => result.data ?? []);
 
   return database.transaction(async (transaction) => {

@@ -7,10 +7,17 @@ export interface Coordinates {
   lon: number;
 }
 
+/** `multipleOf` describes the rule in JSON Schema, but accepts values within a rounding error, such as 1e-300. */
+function restrictToGrid(schema: z.ZodNumber): z.ZodNumber {
+  return schema
+    .multipleOf(GRID_STEP_DEGREES)
+    .refine((degrees) => degrees % GRID_STEP_DEGREES === 0, `Expected an exact multiple of ${GRID_STEP_DEGREES}`);
+}
+
 /** The centre of a 0.25° model cell. The antimeridian is always -180. */
 export const gridCellSchema = z.strictObject({
-  lat: z.number().min(-90).max(90).multipleOf(GRID_STEP_DEGREES),
-  lon: z.number().min(-180).lt(180).multipleOf(GRID_STEP_DEGREES),
+  lat: restrictToGrid(z.number().min(-90).max(90)),
+  lon: restrictToGrid(z.number().min(-180).lt(180)),
 });
 export type GridCell = z.infer<typeof gridCellSchema>;
 
