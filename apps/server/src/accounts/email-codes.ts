@@ -5,7 +5,7 @@ import {
   type EmailCodeRequest,
 } from '@pressure-log/core/accounts';
 import { HOUR_MS, MINUTE_MS } from '@pressure-log/core/time';
-import { eq, lt } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 import type { Transaction } from '../database/connection';
 import { emailCodes } from '../database/schema/accounts';
 import type { BaseDependencies } from '../feature';
@@ -77,6 +77,11 @@ export class EmailCodeService {
       await mailer.sendEmail({ to: email, ...composeCodeEmail(purpose, language, code) });
     } catch (error) {
       logger.error({ err: error }, 'Sending an email code failed');
+      // Otherwise retries during an outage would block the address for an hour after it.
+      await database
+        .update(emailCodes)
+        .set({ windowSendCount: sql`greatest(0, ${emailCodes.windowSendCount} - 1)` })
+        .where(eq(emailCodes.emailHmac, emailHmac));
       throw new HttpError(503, 'email_unavailable', 'The mail server did not accept the message');
     }
   }
