@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: 24,
   },
-  label: { flexShrink: 1, fontWeight: '500' },
+  label: { flexShrink: 1, minWidth: 0, fontWeight: '500' },
   wrapRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });
