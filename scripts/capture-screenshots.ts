@@ -7,6 +7,7 @@ import { COUNT_WINDOW_DAYS } from '@pressure-log/core/counts';
 import { HOURS_PER_DAY, toEpochHour } from '@pressure-log/core/time';
 import { runWithServer } from '../bench/temporary-server';
 import { createSampleDiary } from '../dev/sample-diary';
+import { FakeWeatherSource } from '../dev/server/fake-weather-source';
 import type { DevServer } from '../dev/server/start-dev-server';
 import { buildWebApp, launchChromium, serveWebApp } from '../dev/web-build';
 
@@ -21,8 +22,8 @@ const FRAME_COMPARISON_INTERVAL_MS = 1000;
 const expect = playwrightExpect.configure({ timeout: TIMEOUT_MS });
 
 /** Retries until the account that Onboarding creates exists and has given consent. */
-async function storeSampleDiary({ app, dependencies }: DevServer): Promise<void> {
-  const { series } = await dependencies.weatherSource.readCell(CELL, {
+async function storeSampleDiary({ app, clock }: DevServer): Promise<void> {
+  const { series } = await new FakeWeatherSource(clock).readCell(CELL, {
     startHour: toEpochHour(NOW) - (COUNT_WINDOW_DAYS + 2) * HOURS_PER_DAY,
     endHour: toEpochHour(NOW),
   });
