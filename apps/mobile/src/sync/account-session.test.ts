@@ -250,7 +250,9 @@ describe('consent', () => {
     first.transport = limitToPath('/account/consent', (send) => second.session.syncNow().then(send));
     await first.session.syncNow();
     await second.logEntry('after withdrawal');
+    second.requests.length = 0;
     await second.session.syncNow();
+    expect(listSentRecords(second)).toEqual([]);
     const expected = ['after withdrawal', 'concurrent', 'shared'];
     expect(await listServerNotes(first)).toEqual([]);
     expect([first.listNotes(), second.listNotes()]).toEqual([['concurrent', 'shared'], expected]);

@@ -45,11 +45,13 @@ export class SyncEngine {
   async runSync(): Promise<void> {
     let lastResponse: SyncResponse | undefined;
     do {
-      const { isConsentPending, consentGiven } = this.getSession();
+      const { isConsentPending, consentGiven, email } = this.getSession();
       // A withdrawal deletes the server's entries, so it waits until this phone has pulled all of them.
       if (isConsentPending && (consentGiven || lastResponse?.hasMore === false)) await this.sendConsent();
-      // The remaining pages may acknowledge pending records, so uploading resumes after the last one.
-      lastResponse = await this.exchangePage({ isUploading: lastResponse?.hasMore !== true });
+      // A linked phone pulls first, because another phone may have withdrawn consent. Remaining pages may acknowledge
+      // pending records, so uploading resumes after the last one.
+      const isUploading = lastResponse === undefined ? email === null : !lastResponse.hasMore;
+      lastResponse = await this.exchangePage({ isUploading });
     } while (lastResponse.hasMore || this.getSession().isConsentPending || this.selectPage().length > 0);
     await this.updateSession((session, now) => ({ ...session, lastSyncedAt: now }));
   }
