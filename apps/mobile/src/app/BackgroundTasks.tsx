@@ -11,15 +11,15 @@ import { subscribeToForeground } from '../services/foreground';
 import { useTimeZone } from '../services/hooks';
 import { startEntryBackfill } from '../weather/entry-backfill';
 
-/** Tells the server the zone and language for alerts. It ignores synced changes, or two phones would alternate. */
+/** Tells the server the zone and locale for alerts. It ignores synced changes, or two phones would alternate. */
 function useLocaleReporting(): void {
   const { diary, deviceState } = useServices();
   const observedTimeZone = useTimeZone();
   useEffect(() => {
     function reportLocale(): void {
-      const { timeZone, languageTags } = deviceState.getState();
+      const { timeZone, uses24HourClock, languageTags } = deviceState.getState();
       // A failed write is repeated at the next return to the foreground.
-      diary.updateSettings({ timeZone, language: selectLanguage(languageTags) }).catch(() => {});
+      diary.updateSettings({ timeZone, uses24HourClock, language: selectLanguage(languageTags) }).catch(() => {});
     }
     reportLocale();
     return subscribeToForeground(reportLocale);

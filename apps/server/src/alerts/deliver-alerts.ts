@@ -25,7 +25,12 @@ async function createMessages(
     .select({
       eventId: alertEvents.id,
       location: { id: locations.id, name: locations.name, timeZone: locations.timeZone },
-      settings: { language: settings.language, unit: settings.unit, timeZone: settings.timeZone },
+      settings: {
+        language: settings.language,
+        unit: settings.unit,
+        timeZone: settings.timeZone,
+        uses24HourClock: settings.uses24HourClock,
+      },
     })
     .from(alertEvents)
     .innerJoin(locations, and(eq(locations.accountId, alertEvents.accountId), eq(locations.id, alertEvents.locationId)))

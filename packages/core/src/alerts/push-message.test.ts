@@ -58,9 +58,17 @@ it.each([
 it("uses the user's language and unit", () => {
   expect(createMessage(planAlert('evening', { 15: 40 }), -4, { language: 'ja', unit: 'mmHg' })).toMatchObject({
     title: '明日の気圧低下（Tokyo）',
-    body: '明日09:00〜15:00に気圧が3.0 mmHg下がる見込みです。',
+    body: '明日の09:00〜15:00に、気圧が3.0 mmHg下がる見込みです。',
     payload: { dropHpa: 4 },
   });
+});
+
+it.each([
+  ['en', /tomorrow, 9\sAM–3\sPM\.$/],
+  ['ja', /^明日の午前9時〜午後3時に/],
+])('follows a 12-hour clock in %s', (language, expected) => {
+  const settings = { language, uses24HourClock: false };
+  expect(createMessage(planAlert('evening', { 15: 40 }), -4, settings).body).toMatch(expected);
 });
 
 it("gives a heads-up for the day's first start only, with the day's largest drop in its payload", () => {

@@ -1,7 +1,16 @@
 import type { Location } from '../locations';
 import { CHANGE_WINDOW_HOURS, convertPressure, formatPressure } from '../pressure';
 import type { Settings } from '../settings';
-import { addDays, getUtcOffsetMinutes, HOUR_MS, toEpochHour, toInstant, toLocalDate, toLocalDateTime } from '../time';
+import {
+  addDays,
+  getTimeFormatter,
+  getUtcOffsetMinutes,
+  HOUR_MS,
+  toEpochHour,
+  toInstant,
+  toLocalDate,
+  toLocalDateTime,
+} from '../time';
 import type { Alert } from './alert';
 import type { PushMessage } from './push';
 import { PUSH_TEXT } from './push-text';
@@ -11,13 +20,15 @@ export const QUIET_HOURS = { startTime: '22:00', endTime: '07:00' };
 
 interface PushContext {
   location: Pick<Location, 'id' | 'name' | 'timeZone'>;
-  settings: Pick<Settings, 'language' | 'unit' | 'timeZone'>;
+  settings: Pick<Settings, 'language' | 'unit' | 'timeZone' | 'uses24HourClock'>;
   now: number;
 }
 
 function formatAlertText(alert: Alert, { location, settings, now }: PushContext): Pick<PushMessage, 'title' | 'body'> {
   const text = PUSH_TEXT[settings.language];
-  const formatHour = (hour: number): string => toLocalDateTime(hour * HOUR_MS, location.timeZone).time;
+  const timeFormatter = getTimeFormatter(settings.language, settings);
+  const formatHour = (hour: number): string =>
+    timeFormatter.formatHour(toLocalDateTime(hour * HOUR_MS, location.timeZone).time);
   const currentHour = toEpochHour(now);
   const day = alert.dropDate > toLocalDate(now, location.timeZone) ? 'tomorrow' : 'today';
   const steepestEndHour = alert.steepestHour + CHANGE_WINDOW_HOURS;

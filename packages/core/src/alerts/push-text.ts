@@ -37,7 +37,7 @@ export const PUSH_TEXT: Record<Language, PushText> = {
     formatTitle: (locationName, when) =>
       `${JAPANESE_DAYS[when]}${when === 'soon' ? '' : 'の'}気圧低下（${locationName || '現在地'}）`,
     formatDrop: ({ size, day, startTime, endTime, isPast }) =>
-      `${JAPANESE_DAYS[day]}${startTime}〜${endTime}に気圧が${size}${isPast ? '下がりました' : '下がる見込みです'}。`,
+      `${JAPANESE_DAYS[day]}の${startTime}〜${endTime}に、気圧が${size}${isPast ? '下がりました' : '下がる見込みです'}。`,
     formatStart: (time) => `${time}ごろから下がり始めます。`,
     formatNextStart: (time) => `${time}ごろから再び下がります。`,
     formatDayMaximum: (size) => `この日の最大の低下は${size}です。`,

@@ -16,12 +16,12 @@ export interface RestorePlan {
   skippedLocationCount: number;
 }
 
-/** The language and the zone follow the phone, so the stored ones are kept whatever their timestamps. */
+/** The language, zone and clock format follow the phone, so the stored ones are kept whatever their timestamps. */
 function mergeRestoredRecord(stored: SyncRecord, restored: LiveRecord): SyncRecord {
   const merged = mergeRecords(stored, restored);
   if (merged.type !== 'settings' || stored.type !== 'settings') return merged;
-  const { language, timeZone } = stored.fields;
-  return editRecord(merged, { language, timeZone }, 0);
+  const { language, timeZone, uses24HourClock } = stored.fields;
+  return editRecord(merged, { language, timeZone, uses24HourClock }, 0);
 }
 
 /** Merges a backup into a diary. It deletes nothing, the later edit of a field wins, and repeating it changes nothing. */

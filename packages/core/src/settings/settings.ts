@@ -23,6 +23,7 @@ export const settingsSchema = z.strictObject({
   language: z.enum(LANGUAGES),
   /** The zone that the phone reported last. */
   timeZone: timeZoneSchema,
+  uses24HourClock: z.boolean(),
   sensitivity: z.enum(SENSITIVITIES),
   isTideFilterOn: z.boolean(),
   /** The custom threshold or own-logs mode, as resolved by the phone. */
@@ -43,6 +44,7 @@ export const DEFAULT_SETTINGS: Settings = {
   unit: 'hPa',
   language: 'en',
   timeZone: 'UTC',
+  uses24HourClock: true,
   sensitivity: 'medium',
   isTideFilterOn: true,
   proAlertRule: null,

@@ -1,4 +1,5 @@
 export * from './clock';
 export * from './durations';
 export * from './local-date';
+export * from './time-format';
 export * from './time-zone';

@@ -117,6 +117,7 @@ CREATE TABLE "settings" (
 	"unit" text NOT NULL,
 	"language" text NOT NULL,
 	"time_zone" text NOT NULL,
+	"uses_24_hour_clock" boolean NOT NULL,
 	"sensitivity" text NOT NULL,
 	"is_tide_filter_on" boolean NOT NULL,
 	"pro_alert_rule" jsonb,

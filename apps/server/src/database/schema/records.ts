@@ -54,6 +54,7 @@ export const settings = pgTable(
     unit: text().$type<Settings['unit']>().notNull(),
     language: text().$type<Settings['language']>().notNull(),
     timeZone: text().notNull(),
+    uses24HourClock: boolean('uses_24_hour_clock').notNull(),
     sensitivity: text().$type<Settings['sensitivity']>().notNull(),
     isTideFilterOn: boolean().notNull(),
     proAlertRule: jsonb().$type<Settings['proAlertRule']>(),
