@@ -31,9 +31,11 @@ describe('formatEntriesCsv', () => {
       note: '=SUM(A1), "bad"\n頭痛 🤕',
     });
     expect(formatEntriesCsv([entry], 'en')).toBe(
-      '\uFEFFdate,time,face,feeling,unwell,pressure_hpa,symptoms,medications,tags,impact,note,added_later,latitude,' +
+      '\uFEFFdate,time,face,feeling,unwell,pressure_hpa,pressure_inhg,pressure_mmhg,' +
+        'symptoms,medications,tags,impact,note,added_later,latitude,' +
         'longitude,time_zone,utc_offset_minutes,logged_for,created_at,source,id,import_batch_id,import_fingerprint\r\n' +
-        '2027-01-12,21:30,2,Bad,yes,1008.0,Headache; Light sensitivity,2x Ibuprofen (painkiller); 1x A\\; B (other),' +
+        '2027-01-12,21:30,2,Bad,yes,1008.0,29.77,756.1,' +
+        'Headache; Light sensitivity,2x Ibuprofen (painkiller); 1x A\\; B (other),' +
         `Stress,0,"'=SUM(A1), ""bad""\n頭痛 🤕",yes,40.75,-74,America/New_York,-300,2027-01-13T02:30:15.250Z,` +
         '2027-01-13T15:00:00.000Z,phone,entry-id,,',
     );

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { getEntryDateTime, getEntryPressureTenths, isAddedLater, isUnwell, type Entry } from '../entries';
-import { formatPressureValue } from '../pressure';
+import { formatPressureValue, type PressureUnit } from '../pressure';
 import type { Language } from '../settings';
 import { VOCABULARY } from '../vocabulary';
 import { CSV_LIST_SEPARATOR, formatCsvDoses, formatCsvText } from './csv-cells';
@@ -16,6 +16,8 @@ export const CSV_COLUMNS = [
   'feeling',
   'unwell',
   'pressure_hpa',
+  'pressure_inhg',
+  'pressure_mmhg',
   'symptoms',
   'medications',
   'tags',
@@ -39,13 +41,17 @@ function createRow(entry: Entry, language: Language): Record<CsvColumn, string |
   const { faces, symptoms, tags } = VOCABULARY[language];
   const { date, time } = getEntryDateTime(entry);
   const pressureTenths = getEntryPressureTenths(entry);
+  const formatInUnit = (unit: PressureUnit): string =>
+    pressureTenths === null ? '' : formatPressureValue(pressureTenths, unit);
   return {
     date,
     time,
     face: entry.face,
     feeling: faces[entry.face],
     unwell: isUnwell(entry) ? 'yes' : 'no',
-    pressure_hpa: pressureTenths === null ? '' : formatPressureValue(pressureTenths, 'hPa'),
+    pressure_hpa: formatInUnit('hPa'),
+    pressure_inhg: formatInUnit('inHg'),
+    pressure_mmhg: formatInUnit('mmHg'),
     symptoms: entry.symptoms.map((symptom) => symptoms[symptom]).join(CSV_LIST_SEPARATOR),
     medications: formatCsvDoses(entry.doses),
     tags: entry.tags.map((tag) => tags[tag]).join(CSV_LIST_SEPARATOR),
