@@ -131,7 +131,7 @@ it('shows a free user the doctor summary, and shares and prints it without the s
   for (const label of ['Unwell days', 'Headache days', 'Sumatriptan', 'Could not function']) {
     await expect(page.getByRole('group', { name: label })).toHaveText(`${label}012`);
   }
-  await expect(page.getByRole('img', { name: 'Tue, Dec 15, Unwell, Headache, Headache medication' })).toBeAttached();
+  await expect(page.getByRole('img', { name: 'Tue, Dec 15, Unwell, Headache, Headache medicine' })).toBeAttached();
   await expect(page.getByText('without the next-day rule')).toBeAttached();
   await expect(page.getByText('not a medical device')).toBeAttached();
 

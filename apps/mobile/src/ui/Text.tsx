@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-import { typography, useTheme, type ColorName } from './theme';
+import { MAX_FONT_SCALE, typography, useTheme, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -12,7 +12,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

@@ -3,7 +3,7 @@ import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { MIN_TOUCH_TARGET, radius, spacing, typography, useTheme } from './theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing, typography, useTheme } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
@@ -34,6 +34,7 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
       <Text variant="label">{label}</Text>
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         selectionColor={colors.accent}
         {...props}

@@ -69,6 +69,7 @@ const DARK_THEME: Theme = {
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { control: 12, card: 18, round: 999 } as const;
 export const MIN_TOUCH_TARGET = 48;
+export const MAX_FONT_SCALE = 2;
 export const PRESSED_OPACITY = 0.6;
 
 export const typography = {

@@ -4,7 +4,9 @@ import type { Email } from './mailer';
 
 export type CodePurpose = 'link' | 'delete';
 
-const EMAIL_TEXTS = {
+type EmailTexts = Record<CodePurpose, { subject: string; instruction: string }> & { notes: [string, string] };
+
+const EMAIL_TEXTS: Record<Language, EmailTexts> = {
   en: {
     link: {
       subject: 'Your Pressure Log sign-in code',
@@ -21,12 +23,12 @@ const EMAIL_TEXTS = {
   },
   ja: {
     link: {
-      subject: 'Pressure Log のサインインコード',
+      subject: '気圧ログのサインインコード',
       instruction: 'メールアドレスの登録またはサインインのために、アプリで次のコードを入力してください。',
     },
     delete: {
-      subject: 'Pressure Log のアカウント削除コード',
-      instruction: 'Pressure Log のアカウントと記録を完全に削除するには、削除ページで次のコードを入力してください。',
+      subject: '気圧ログのアカウント削除コード',
+      instruction: '気圧ログのアカウントと記録を完全に削除するには、削除ページで次のコードを入力してください。',
     },
     notes: [
       `コードは${EMAIL_CODE_LIFETIME_MINUTES}分間有効です。ほかの人には教えないでください。`,

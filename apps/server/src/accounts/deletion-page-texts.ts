@@ -32,10 +32,10 @@ export type DeletionPageTexts = typeof en;
 export const DELETION_PAGE_TEXTS: Record<Language, DeletionPageTexts> = {
   en,
   ja: {
-    title: 'Pressure Log のアカウントを削除',
+    title: '気圧ログのアカウントを削除',
     consequences:
       '記録、地点、設定、通知の履歴、メールアドレスをサーバーから完全に削除します。このアカウントを使っている端末のデータも、次に接続したときに消去されます。元に戻すことはできません。',
-    subscription: 'Pro をご利用の場合、App Store または Google Play で解約するまで請求は続きます。',
+    subscription: 'Proをご利用の場合、App StoreまたはGoogle Playで解約するまで請求は続きます。',
     anonymous:
       'メールアドレスを登録していない場合は、アプリの「設定」→「アカウントと同期」→「アカウントを削除」から削除できます。メールアドレスのないアカウントは、2年間使われないと自動的に削除されます。',
     emailLabel: 'メールアドレス',

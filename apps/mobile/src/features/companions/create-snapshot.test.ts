@@ -52,11 +52,7 @@ it('never understates a drop that enters the 24-hour outlook', () => {
 
 it("uses the user's language and unit", () => {
   const { unit, hours } = createTestSnapshot(getFrontTenths, { language: 'ja', unit: 'inHg' });
-  expect([unit, hours[20].valueText, hours[20].outlookText]).toEqual([
-    'inHg',
-    '29.91',
-    '木曜 18:00から 0.18 inHg 低下',
-  ]);
+  expect([unit, hours[20].valueText, hours[20].outlookText]).toEqual(['inHg', '29.91', '木曜 18:00から0.18 inHg低下']);
 });
 
 it('states no value, trend or calm outlook across a missing hour', () => {

@@ -63,7 +63,7 @@ export const alerts = {
     hours_other: '{{count}} hours',
     footer: 'From {{startTime}} to {{endTime}} a heads-up arrives without sound.',
   },
-  locations: { title: 'Alerts by location', subtitle: 'Turn alerts on or off for each place' },
+  locations: { title: 'Alerts by location', subtitle: 'Turn alerts on or off for each location' },
   card: {
     title: 'Alerts and your logs',
     empty:
@@ -72,7 +72,7 @@ export const alerts = {
     failed: 'Your alerts could not be loaded.',
     alertDays: 'Alert days',
     otherDays: 'Other days',
-    comparisonNote: 'Days since your alerts began, up to 90. Alerts for other places are not counted here.',
+    comparisonNote: 'Days since your alerts began, up to 90. Alerts for other locations are not counted here.',
     comparisonPending: 'Once an alert day has passed since your first log, it is compared here with your other days.',
     verificationTitle: 'How the forecast held up',
     hits_one: 'Hit',
@@ -91,7 +91,7 @@ export const alerts = {
     },
     updated: 'Updated forecast',
     noData: 'No data',
-    removedLocation: 'Removed place',
+    removedLocation: 'Deleted location',
     showEarlier: 'Show earlier alerts',
   },
 };

@@ -26,7 +26,7 @@ export const doctorSummary = {
   impactNotLogged: 'Impact on the day: not logged',
   symptoms: 'Symptoms (days in 90): {{list}}',
   frequency: '{{name}}\u00A0({{dayCount}})',
-  marks: { unwell: 'Unwell', logged: 'Logged, not unwell', headache: 'Headache', medication: 'Headache medication' },
+  marks: { unwell: 'Unwell', logged: 'Logged, not unwell', headache: 'Headache', medication: 'Headache medicine' },
   noLog: 'No log',
   countsLine: 'Drop days: {{dropDays}}. Other days: {{otherDays}}.',
   verdict: {

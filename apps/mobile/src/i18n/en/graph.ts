@@ -11,7 +11,7 @@ export const graph = {
   marker: 'Log of {{date}}, {{time}}: {{face}}',
   noValue: 'No data for this hour',
   noValues: 'There is no pressure data for these days.',
-  loggedElsewhere: 'Logs made far from this place sit on the bottom edge.',
+  loggedElsewhere: 'Logs made far from this location sit on the bottom edge.',
   gestureHint: 'Drag to move · Pinch to zoom · Hold to read',
   proTitle: 'Look back {{dayCount}} days',
   legend: { drop: 'Drop of {{size}}+ in 6 h', unwellEntry: 'Unwell', otherEntry: 'Other log' },

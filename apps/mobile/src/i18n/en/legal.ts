@@ -15,7 +15,7 @@ export const legal = {
       cancellation: {
         title: 'Cancelling and refunds',
         message:
-          "Cancel at any time in your store's subscription settings. You keep Pro until the end of the period you paid for. Deleting the app or your account does not cancel it. The store handles refunds, and your rights under consumer law still apply.",
+          'Cancel at any time in your store’s subscription settings. You keep Pro until the end of the period you paid for. Deleting the app or your account does not cancel it. The store handles refunds, and your rights under consumer law still apply.',
       },
       account: {
         title: 'One account at a time',
@@ -34,12 +34,12 @@ export const legal = {
       account: {
         title: 'What the server stores',
         message:
-          'For forecasts and alerts: a random account ID, your locations rounded to about 25 km, your alert settings, unit, language and time zone, a notification token and the alerts sent to you. Your email address is stored only if you link it.',
+          'For forecasts and alerts: a random account ID, your locations rounded to about 25 km, your alert settings, unit, language, clock format and time zone, a notification token and the alerts sent to you. Your email address is stored only if you link it.',
       },
       purchases: {
         title: 'Purchases',
         message:
-          "Apple or Google takes the payment, and we never see your card. We give the store your random account ID, and keep its subscription ID and expiry date. After you delete your account, those two are kept without any link to you for up to 400 days after the subscription's last activity, to prevent misuse of refunds.",
+          'Apple or Google takes the payment, and we never see your card. We give the store your random account ID, and keep its subscription ID and expiry date. After you delete your account, those two are kept without any link to you for up to 400 days after the subscription’s last activity, to prevent misuse of refunds.',
       },
       sharing: {
         title: 'Who else receives data',

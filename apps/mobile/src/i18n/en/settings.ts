@@ -30,7 +30,7 @@ export const settings = {
     location: {
       title: 'We never get your exact position',
       message:
-        'It is rounded to about 25 km first. To send alerts, our server keeps your rounded places, alert settings, language and time zone.',
+        'It is rounded to about 25 km first. To send alerts, our server keeps your rounded locations, alert settings, language, clock format and time zone.',
     },
     advertising: {
       title: 'No ads, no tracking',

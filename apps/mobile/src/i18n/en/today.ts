@@ -33,7 +33,7 @@ export const today = {
     loading: 'Getting the forecast…',
     noLocation: {
       title: 'Where are you?',
-      message: 'Choose a place to see its forecast. You can log already: the pressure is added later.',
+      message: 'Choose a location to see its forecast. You can log already: the pressure is added later.',
     },
     offline: {
       title: 'You are offline',

@@ -4,11 +4,11 @@ import type { Translation } from '../translation';
 export const account: Translation<typeof en.account> = {
   title: 'アカウントと同期',
   status: {
-    phoneOnly: '記録はこの端末だけに保存中',
+    phoneOnly: '記録はこの端末にのみ保存',
     phoneOnlyDetail: '端末のバックアップがオンなら、そこに含まれます。サーバーには保存されません。',
     withdrawalPending: '同期はオフです',
-    withdrawalPendingDetail: 'サーバー上の記録は、この端末が接続しだい削除されます。',
-    unconfirmed: '新しい記録はこの端末だけに保存中',
+    withdrawalPendingDetail: 'サーバー上の記録は、この端末がオンラインになりしだい削除されます。',
+    unconfirmed: '新しい記録はこの端末にのみ保存',
     unconfirmedDetail: '再インストール前の記録は、サーバーに残っています。',
     synced: '記録は同期済みです',
     syncing: '同期中…',
@@ -19,7 +19,7 @@ export const account: Translation<typeof en.account> = {
     lastSyncedToday: '最終同期：今日 {{time}}',
     lastSynced: '最終同期：{{date}} {{time}}',
     offline: 'オフラインです。記録はこの端末に保存されていて、接続が戻ると同期されます。',
-    failed: '前回の同期は完了しませんでした。記録はこの端末に保存されていて、自動で再試行します。',
+    failed: '前回の同期は完了しませんでした。記録はこの端末に保存されています。同期は自動で再試行します。',
     syncNow: '今すぐ同期',
     signInAgain: '同期するには、もう一度サインインしてください',
   },
@@ -37,7 +37,7 @@ export const account: Translation<typeof en.account> = {
   consent: {
     title: '記録をサーバーに保存する',
     footer:
-      '症状、薬、タグ、メモを含む記録は健康に関する情報です。バックアップと端末間の同期のためだけに保存します。オフでも通知と Pro は使えます。',
+      '症状、薬、タグ、メモを含む記録は健康に関する情報です。バックアップと端末間の同期のためだけに保存します。オフでも通知とProは使えます。',
     withdrawTitle: 'サーバーへの保存をやめますか？',
     withdrawMessage:
       'サーバー上の記録を削除します。各端末の記録は残りますが同期されなくなり、新しい端末でサインインしても復元できません。',
@@ -55,7 +55,7 @@ export const account: Translation<typeof en.account> = {
     link: 'メールで登録・サインイン',
     change: 'メールアドレスを変更',
     anonymousFooter: 'メールアドレスを登録すると、機種変更のときにアカウントを引き継げます。パスワードは不要です。',
-    linkedFooter: 'ほかの端末でこのアドレスでサインインすると、同じアカウントを使えます。',
+    linkedFooter: 'このアドレスでサインインすると、ほかの端末でも同じアカウントを使えます。',
     needsConsentFooter: '新しい端末に記録を引き継げるのは、「記録をサーバーに保存する」がオンのときだけです。',
     signedOutTitle: 'この端末はサインインしていません',
     signedOutMessage: '記録はこの端末に残っています。{{email}} でサインインすると、同期を再開します。',
@@ -92,7 +92,7 @@ export const account: Translation<typeof en.account> = {
   },
   signOut: {
     label: 'サインアウト',
-    title: 'この端末のデータを消去しますか？',
+    title: 'サインアウトして、この端末のデータを消去しますか？',
     message: 'アカウントはサーバーに残ります。{{email}} でサインインすると、また使えます。',
     localOnly: '次のデータはこの端末にしかないため、失われます。残すには、先にバックアップを保存してください。',
     logs_other: '記録 {{count, number}}件',
@@ -115,7 +115,7 @@ export const account: Translation<typeof en.account> = {
     title: 'アカウントを削除しますか？',
     message:
       'サーバーと、このアカウントを使うすべての端末から、記録、地点、設定、生理の記録を削除します。元に戻すことはできません。',
-    subscription: 'Pro は解約されません。App Store または Google Play で解約するまで請求は続きます。',
+    subscription: 'Proは解約されません。App StoreまたはGoogle Playで解約するまで請求は続きます。',
     unlinked:
       'この端末は {{email}} でサインインしていないため、そのアカウントは残ります。あわせて削除するには、先にサインインしてください。',
     unconfirmed: 'サーバーでの削除を確認できませんでした。この端末のデータはそのままです。もう一度お試しください。',

@@ -18,10 +18,10 @@ export const alerts: Translation<typeof en.alerts> = {
     threshold: '6時間で{{threshold}}以上の低下',
   },
   frequency: {
-    week_other: '過去{{days}}日間なら週に約{{count}}日通知',
-    month_other: '過去{{days}}日間なら月に約{{count}}日通知',
-    total_other: '過去{{days}}日間なら合計{{count}}日通知',
-    none: '過去{{days}}日間なら通知なし',
+    week_other: '過去{{days}}日間では、通知は週に約{{count}}日',
+    month_other: '過去{{days}}日間では、通知は月に約{{count}}日',
+    total_other: '過去{{days}}日間では、通知は合計{{count}}日',
+    none: '過去{{days}}日間では、通知なし',
   },
   custom: {
     title: '自分でしきい値を決める',
@@ -31,18 +31,18 @@ export const alerts: Translation<typeof en.alerts> = {
   },
   ownLogs: {
     title: '自分の記録に合わせる',
-    subtitle: '気圧低下日に不調が多い場合、すべての低下日に通知します',
+    subtitle: '気圧低下日に不調が多い場合は、毎回通知します',
     status: {
       higher:
         '気圧低下日は不調の割合が高かったため、毎日の自然な低下も含め、6時間で{{threshold}}以上の低下をすべて通知します。',
       lower: '気圧低下日は不調の割合が低かったため、{{fallback}}で通知します。',
       notClearlyDifferent: '気圧低下日にはっきりした差はなかったため、{{fallback}}で通知します。',
-      noResult: 'まだ記録の結果が出ていないため、{{fallback}}で通知します。',
+      noResult: 'まだ集計の結果が出ていないため、{{fallback}}で通知します。',
     },
     fallback: { sensitivity: '選んだ感度（{{threshold}}）', custom: '自分で決めたしきい値（{{threshold}}）' },
   },
   otherPhone: {
-    message: '現在は、別の端末で選んだ{{threshold}}で通知しています。',
+    message: '現在は、ほかの端末で選んだ{{threshold}}で通知しています。',
     action: 'この端末の設定を使う',
   },
   tideFilter: {

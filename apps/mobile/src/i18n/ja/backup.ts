@@ -12,7 +12,7 @@ export const backup: Translation<typeof en.backup> = {
   },
   deviceOnly: {
     title: '一緒に保存するもの',
-    readings: '気圧センサーの測定値',
+    readings: '気圧計の測定値',
     hint: 'この端末にだけ保存されている記録です。ほかの端末へはバックアップでのみ移せます。',
   },
   restore: {
@@ -30,7 +30,7 @@ export const backup: Translation<typeof en.backup> = {
   errors: {
     tooLarge: 'ファイルが上限の{{megabytes}}MBを超えています。データは変更していません。',
     notBackup:
-      '気圧ログのバックアップではありません。データは変更していません。CSVファイルは「記録の取り込み」をお使いください。',
+      '気圧ログのバックアップではありません。データは変更していません。CSVファイルには「記録の取り込み」をお使いください。',
     damaged: 'バックアップが壊れているか、途中で切れています。データは変更していません。別のコピーをお試しください。',
     newerVersion:
       '新しいバージョンの気圧ログで作られたバックアップです。データは変更していません。アプリを更新してからお試しください。',

@@ -19,7 +19,7 @@ export const dataExport: Translation<typeof en.dataExport> = {
       privacy: 'サーバーで作成しますが、保存はしません。メモも含まれます。',
     },
     csv: {
-      description: 'Excelなどの表計算ソフト用。記録1件につき1行',
+      description: 'Excelなどの表計算アプリ用。記録1件につき1行',
       privacy: 'この端末で作成するので、オフラインでも使えます。メモとおおよその位置も含まれます。',
     },
   },
@@ -36,7 +36,7 @@ export const dataExport: Translation<typeof en.dataExport> = {
   },
   failures: {
     tooLarge: '1つのPDFには収まりません。期間を短くするか、CSVで書き出してください。',
-    proRequired: 'Proの有効期間が終了しています。PDFを作成するには、設定から更新してください。',
+    proRequired: 'Proの有効期間が終了しています。PDFを作成するには、「設定」から更新してください。',
     pdfFailed: 'PDFを作成できませんでした。接続を確認してもう一度試すか、CSVで書き出してください。',
     openFile: 'この端末ではファイルを開けませんでした。「共有」から保存するか、ほかのアプリに送ってください。',
     shareFile: 'ファイルを共有できませんでした。端末の空き容量を確認して、もう一度お試しください。',

@@ -3,10 +3,10 @@ import type { Translation } from '../translation';
 
 export const dataImport: Translation<typeof en.dataImport> = {
   title: '記録の取り込み',
-  rowSubtitle: 'Migraine Buddy、Daylio、Bearable、表計算ファイルから',
+  rowSubtitle: 'Migraine Buddy、Daylio、Bearable、自作の表から',
   introduction: {
     title: 'これまでの記録を活かす',
-    message: '過去の気圧を調べて、今日から集計を表示します。内容は保存する前に確認できます。',
+    message: '過去の気圧を調べるので、すぐに集計を見られます。内容は保存する前に確認できます。',
   },
   sources: {
     title: '取り込めるもの',
@@ -22,7 +22,7 @@ export const dataImport: Translation<typeof en.dataImport> = {
     daylio: 'Daylio',
     bearable: 'Bearable',
     pressureLog: '気圧ログ',
-    spreadsheet: '表計算ファイル',
+    spreadsheet: '自作の表',
   },
   chooseFile: 'ファイルを選ぶ',
   chooseAnother: '別のファイルを選ぶ',
@@ -76,7 +76,7 @@ export const dataImport: Translation<typeof en.dataImport> = {
     attacks: '発作はすべて不調として数えます。発作のない日は、記録のない日になります。',
   },
   location: {
-    title: '当時いた場所',
+    title: '当時の地点',
     choose: '地点を選ぶ',
     hint: '位置情報のない記録には、この地点の気圧とタイムゾーンを使います。',
     missingHint: '地点が決まるまで気圧は入りません。時刻は端末のタイムゾーンで扱います。',

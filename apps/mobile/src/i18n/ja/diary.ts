@@ -3,9 +3,9 @@ import type { Translation } from '../translation';
 
 export const diary: Translation<typeof en.diary> = {
   title: '記録',
-  empty: 'まだ記録がありません。「今日」で顔をタップしましょう。',
+  empty: 'まだ記録がありません。\n「今日」で顔をタップ。',
   noRecentLogs: '過去{{dayCount}}日間の記録はありません',
-  addPastLog: '過去の分を追加',
+  addPastLog: '過去の記録を追加',
   importLogs: 'ほかのアプリから取り込む',
   olderKept: '以前の記録も残っています',
   olderKeptMessage: 'ここには過去{{dayCount}}日分を表示します。それより前の記録もレポートには反映されます。',

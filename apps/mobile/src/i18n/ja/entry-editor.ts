@@ -31,9 +31,9 @@ export const entryEditor: Translation<typeof en.entryEditor> = {
   increaseCount: '1回増やす',
   decreaseCount: '1回減らす',
   removeMedicine: 'この薬を削除',
-  location: '場所',
-  originalLocation: '記録した場所',
-  otherZone: '記録した場所の現地時刻です。',
+  location: '地点',
+  originalLocation: '記録した地点',
+  otherZone: '記録した地点の現地時刻です。',
   pressure: {
     title: '現地気圧',
     forecast: '予報値',

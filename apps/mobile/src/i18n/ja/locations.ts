@@ -43,7 +43,7 @@ export const locations: Translation<typeof en.locations> = {
     skip: 'あとで設定する',
     empty: '地点が見つかりません',
     emptyHint: 'ローマ字で入力するか、近くの大きな市で試してください。',
-    offline: '検索には通信が必要です。接続が戻ると結果が表示されます。',
+    offline: '検索には接続が必要です。接続が戻ると結果が表示されます。',
     failed: '現在、検索を利用できません',
     credit: '地名データ：GeoNames',
   },

@@ -3,10 +3,10 @@ import type { Translation } from '../translation';
 
 export const settings: Translation<typeof en.settings> = {
   title: '設定',
-  alertsSection: '気圧のお知らせ',
+  alertsSection: '気圧の通知',
   unit: '気圧の単位',
   loggingSection: '記録に追加する項目',
-  loggingFooter: '気圧計の値、ヘルスケアのデータ、生理の日付がサーバーに送られることはありません。',
+  loggingFooter: '気圧計の測定値、ヘルスケアデータ、生理の日付がサーバーに送られることはありません。',
   tags: 'タグ',
   tagsHint: 'ストレス、食事、カフェイン、生活への支障など',
   barometer: '端末の気圧計',
@@ -28,20 +28,20 @@ export const settings: Translation<typeof en.settings> = {
     deviceOnly: {
       title: '送信しないデータ',
       message:
-        '気圧計の値と生理の日付は、ご自身でバックアップファイルに含めない限り、この端末の外に出ません。ヘルスケアのデータは表示するときに読み取るだけで、保存しません。',
+        '気圧計の測定値と生理の日付は、ご自身でバックアップファイルに含めない限り、この端末の外に出ません。ヘルスケアデータは表示するときに読み取るだけで、保存しません。',
     },
     location: {
       title: '正確な位置は受け取りません',
       message:
-        '位置は約25km単位に丸めてから送信します。通知を届けるため、丸めた地点、通知の設定、言語、タイムゾーンをサーバーに保存します。',
+        '位置は約25km単位に丸めてから送信します。通知を届けるため、丸めた地点、通知の設定、言語、時刻の表示形式、タイムゾーンをサーバーに保存します。',
     },
     advertising: {
       title: '広告も追跡もありません',
-      message: '名前やメールアドレスは不要です。メールアドレスを登録した場合も、ログインにだけ使います。',
+      message: '名前やメールアドレスは不要です。メールアドレスを登録した場合も、サインインにだけ使います。',
     },
     deletion: {
       title: 'いつでも削除できます',
-      message: '記録もアカウントも、設定からいつでも削除できます。',
+      message: '記録もアカウントも、「設定」からいつでも削除できます。',
     },
   },
   creditsTitle: 'データの出典',

@@ -8,7 +8,7 @@ export const warning: Translation<typeof en.warning> = {
   reasonsTitle: '記録された症状',
   signs: {
     suddenWorstPain: '突然始まった、人生最悪の痛み',
-    headacheWithFeverAndStiffNeck: '発熱と首の硬さを伴う頭痛',
+    headacheWithFeverAndStiffNeck: '発熱と首のこわばりを伴う頭痛',
     weaknessOrNumbness: '脱力またはしびれ',
     speechDifficulty: 'うまく話せない',
     visionLoss: '目が見えない・視野が欠ける',
@@ -23,7 +23,7 @@ export const warning: Translation<typeof en.warning> = {
   callFailed: 'この端末から発信できませんでした。ほかの電話で{{phoneNumber}}にかけてください。',
   dismiss: '閉じる',
   editorNotice: {
-    caution: '重い病気の兆候のことがあります。初めての症状、強い症状、悪化する症状は、すぐ医師に相談してください。',
+    caution: '重い病気のサインかもしれません。初めての症状、強い症状、悪化する症状は、すぐに医師に相談してください。',
     emergency: '危険なサインです。今も症状がある場合は、すぐに救急受診してください。',
   },
 };
