@@ -41,6 +41,7 @@ export function handleError(
   reply: FastifyReply,
 ): FastifyReply {
   if (error instanceof HttpError) {
+    reply.log = reply.log.child({ errorCode: error.code });
     return reply.code(error.statusCode).headers(error.headers).send({ code: error.code, message: error.message });
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {

@@ -70,6 +70,7 @@ it('logs route patterns without queries, headers or bodies', async () => {
   });
   const log = server.logLines.join('');
   expect(log).toContain('"route":"/weather/pressure"');
+  expect(log).toContain('"errorCode":"route_not_found"');
   expect(log).not.toMatch(/35\.75|private-/);
 });
 
