@@ -15,6 +15,14 @@ html {
 #dev-panel {
   display: none;
 }
+/*
+ * A covered screen keeps its layout, as on a phone. With the navigator's `display: none` every list row would measure
+ * 0, and a virtualized list would mount rows until React exceeds its update depth.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 
 @media (min-width: 820px) {
   html {
