@@ -12,7 +12,7 @@ const PLANS: Plan[] = [
 ];
 const PLAN_DURATION_DAYS: Record<PlanId, number> = { yearly: 365, weekly: 7 };
 
-export const STORE_OUTCOMES = ['purchased', 'pending', 'cancelled', 'failed', 'unreachable'] as const;
+export const STORE_OUTCOMES = ['purchased', 'pending', 'cancelled', 'suspended', 'failed', 'unreachable'] as const;
 
 interface FakeStoreState {
   /** A pending purchase completes when this becomes `purchased`. */

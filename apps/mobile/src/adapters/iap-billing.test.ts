@@ -98,10 +98,16 @@ describe('createIapBilling', () => {
     });
   });
 
-  it('does not sell a plan while the store account has the other one', async () => {
-    const getAvailablePurchases = async () => [{ ...PURCHASE, productId: PRODUCT_IDS.weekly }];
+  it.each([
+    ['alreadyOwned', {}],
+    ['pending', { purchaseState: 'pending' }],
+    ['suspended', { isSuspendedAndroid: true }],
+  ])('does not sell a plan while the other one is %s', async (status, fields) => {
+    const existing = { ...PURCHASE, productId: PRODUCT_IDS.weekly, ...fields };
+    const getAvailablePurchases = async (options) =>
+      existing.isSuspendedAndroid && !options?.includeSuspendedAndroid ? [] : [existing];
     const { billing, iap } = createLibrary(PLAY_PRODUCT, { getAvailablePurchases });
-    expect(await billing.purchasePlan('yearly', 'account-id')).toEqual({ status: 'alreadyOwned' });
+    expect(await billing.purchasePlan('yearly', 'account-id')).toEqual({ status });
     expect(iap.requestPurchase).not.toHaveBeenCalled();
   });
 

@@ -80,8 +80,10 @@ export function createIapBilling(iap: typeof Iap, store: Store): Omit<Billing, '
     },
     async purchasePlan(planId, accountId) {
       await openConnection();
-      // Play would sell the second plan beside the first, and charge for both.
-      const existing = (await iap.getAvailablePurchases()).find(({ productId }) => isProProduct(productId));
+      // Play would sell the second plan beside the first, and charge for both. A suspended one resumes by itself.
+      const purchases: Iap.PurchaseAndroid[] = await iap.getAvailablePurchases({ includeSuspendedAndroid: true });
+      const existing = purchases.find(({ productId }) => isProProduct(productId));
+      if (existing?.isSuspendedAndroid) return { status: 'suspended' };
       if (existing !== undefined) return { status: existing.purchaseState === 'pending' ? 'pending' : 'alreadyOwned' };
       const offer = await fetchOffer(planId);
       if (offer === null) throw new Error(`${store} has no offer for planId "${planId}"`);

@@ -19,8 +19,9 @@ export interface StorePurchase {
   finishTransaction(): Promise<void>;
 }
 
+/** `suspended`: the store account has a subscription that is paused, or on hold after a failed payment. */
 export type PurchaseResult =
-  { status: 'purchased'; purchase: StorePurchase } | { status: 'pending' | 'cancelled' | 'alreadyOwned' };
+  { status: 'purchased'; purchase: StorePurchase } | { status: 'pending' | 'cancelled' | 'alreadyOwned' | 'suspended' };
 
 /** Each asynchronous method rejects if the store fails. */
 export interface Billing {

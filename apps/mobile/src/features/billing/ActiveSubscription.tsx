@@ -2,20 +2,17 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
-import { Banner, Button, ListRow, ListSection, useToast } from '../../ui';
+import { Banner, Button, ListRow, ListSection } from '../../ui';
 import { ClosableScreen } from './ClosableScreen';
 import { LegalLinks } from './LegalLinks';
 import { ProFeatureList } from './ProFeatureList';
+import { useSubscriptionManagement } from './use-subscription-management';
 
 export function ActiveSubscription({ status, onClose }: { status: string; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { billing } = useServices().adapters;
-  const showToast = useToast();
+  const openManagement = useSubscriptionManagement();
   const store = t(`billing.stores.${billing.store}`);
-
-  function openManagement(): void {
-    billing.openSubscriptionManagement().catch(() => showToast({ message: t('billing.manage.failed', { store }) }));
-  }
 
   return (
     <ClosableScreen

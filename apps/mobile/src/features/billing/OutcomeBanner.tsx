@@ -4,8 +4,9 @@ import Info from 'lucide-react-native/icons/info';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, useWindowDimensions } from 'react-native';
-import { Banner } from '../../ui';
+import { Banner, Button } from '../../ui';
 import type { BillingOutcome } from './purchases';
+import { useSubscriptionManagement } from './use-subscription-management';
 
 /** At large text sizes the message scrolls, so that the buttons below it stay on the screen. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.25;
@@ -15,6 +16,7 @@ const APPEARANCES = {
   unconfirmed: { tone: 'accent', icon: Hourglass },
   cancelled: { tone: 'neutral', icon: Info },
   nothingToRestore: { tone: 'neutral', icon: Info },
+  suspended: { tone: 'caution', icon: CircleAlert },
   serverUnavailable: { tone: 'caution', icon: CircleAlert },
   purchaseFailed: { tone: 'caution', icon: CircleAlert },
   restoreFailed: { tone: 'caution', icon: CircleAlert },
@@ -22,12 +24,17 @@ const APPEARANCES = {
 
 export function OutcomeBanner({ outcome }: { outcome: Exclude<BillingOutcome, 'activated'> }): ReactNode {
   const { t } = useTranslation();
+  const openManagement = useSubscriptionManagement();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   const message = t(`billing.outcomes.${outcome}`);
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
     <ScrollView tabIndex={0} style={{ maxHeight }}>
-      <Banner role="status" testID="paywall-outcome" {...APPEARANCES[outcome]} message={message} />
+      <Banner role="status" testID="paywall-outcome" {...APPEARANCES[outcome]} message={message}>
+        {outcome === 'suspended' && (
+          <Button variant="plain" label={t('billing.manage.title')} onPress={openManagement} />
+        )}
+      </Banner>
     </ScrollView>
   );
 }

@@ -7,6 +7,7 @@ export type BillingOutcome =
   | 'activated'
   | 'pending'
   | 'cancelled'
+  | 'suspended'
   | 'unconfirmed'
   | 'nothingToRestore'
   | 'serverUnavailable'
@@ -63,6 +64,9 @@ export async function buyPlan(services: Services, planId: PlanId): Promise<Billi
   if (result === null) return 'purchaseFailed';
   if (result.status === 'alreadyOwned') return restoreSubscription(services);
   if (result.status !== 'purchased') return result.status;
-  const isPro = await deliverPurchases(services, [result.purchase], { allowsTransfer: true }).catch(() => false);
-  return isPro ? 'activated' : 'unconfirmed';
+  // The App Store can answer with an expired transaction that was never finished. Nothing was bought in that case.
+  return deliverPurchases(services, [result.purchase], { allowsTransfer: true }).then(
+    (isPro) => (isPro ? 'activated' : 'purchaseFailed'),
+    () => 'unconfirmed',
+  );
 }

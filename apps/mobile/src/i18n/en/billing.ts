@@ -51,6 +51,7 @@ export const billing = {
   outcomes: {
     pending: 'Your purchase is pending approval or payment. Pro turns on by itself once it goes through.',
     cancelled: 'Purchase cancelled. You were not charged.',
+    suspended: 'Your subscription is paused, or its last payment failed. Resume it in the store to get Pro back.',
     unconfirmed:
       'Your purchase went through, but Pro is not on yet. There is no need to buy again: tap Restore purchases, or we will retry when you next open the app.',
     nothingToRestore:
