@@ -25,6 +25,8 @@ const REQUEST = {
   entries: [ENTRY],
   days: [],
   counts: {
+    startDate: '2026-11-14',
+    endDate: '2027-01-12',
     dropDays: { unwellCount: 9, dayCount: 18 },
     otherDays: { unwellCount: 11, dayCount: 42 },
     windowDayCount: 60,
@@ -67,7 +69,19 @@ describe('POST /exports', () => {
     expect(text).toContain('Drop days 18 9 50% Other days 42 11 26%');
     expect(text).toContain('2026-12 17 0 0 0 0 0 – 2027-01 13 1 1 1 1 0 –');
     expect(text).toContain('2027-01-12 21:30 Bad 1008.4 Headache Ibuprofen ×2');
+    expect(text).toContain('2026-11-14 – 2027-01-12: logged on 41 of 60 days');
     expect(text).toContain('not a medical device');
+    expect(text).not.toContain('Warning signs');
+  });
+
+  it('names the dates of warning signs in the summary, newest first', async () => {
+    const entries = [['headache', 'numbness'], ['fever'], ['fainting']].map((symptoms, index) => ({
+      ...ENTRY,
+      symptoms,
+      loggedFor: Date.parse(`2027-01-0${index + 1}T17:00:00Z`),
+    }));
+    const [firstPage] = await renderPages({ entries });
+    expect(firstPage).toContain('Warning signs 2 days: 2027-01-03 (Fainting), 2027-01-01 (Numbness) Symptoms');
   });
 
   it('uses the language and the unit', async () => {

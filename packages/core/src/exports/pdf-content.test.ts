@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createEntryFields } from '../entries';
 import { getCellKey } from '../pressure';
-import { toEpochHour } from '../time';
+import { addDays, toEpochHour } from '../time';
 import { findPeriodError, getWholeDiaryPeriod } from './export-period';
 import { createPdfContent } from './pdf-content';
 
@@ -78,6 +78,20 @@ describe('createPdfContent', () => {
       lapseDayCount: 89,
     });
   });
+
+  it.each([
+    { startDate: '2026-10-16', windowStartDate: '2026-10-15', windowDayCount: 90 },
+    { startDate: '2026-01-14', windowStartDate: '2026-01-13', windowDayCount: 365 },
+    { startDate: '2026-12-01', windowStartDate: '2026-12-01', windowDayCount: 43 },
+  ])(
+    'counts $windowDayCount days for the period from $startDate to today',
+    ({ startDate, windowStartDate, windowDayCount }) => {
+      const weeklyEntries = Array.from({ length: 54 }, (_, index) => createEntry(addDays(today, -7 * index)));
+      const { days, counts } = createContent(weeklyEntries, startDate, today);
+      expect(counts).toMatchObject({ startDate: windowStartDate, endDate: '2027-01-12', windowDayCount });
+      expect(days[0].date).toBe(startDate);
+    },
+  );
 
   it('has no counts while a series is absent', () => {
     expect(createContent(entries, '2027-01-01', today, { seriesByCell: new Map() }).counts).toBeNull();

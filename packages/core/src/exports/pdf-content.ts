@@ -4,6 +4,7 @@ import {
   COUNT_WINDOW_DAYS,
   excludeLapses,
   listWindowDays,
+  YEARLY_WINDOW_DAYS,
   type WindowDay,
 } from '../counts';
 import { getEntryPressureTenths, isAddedLater, type Entry } from '../entries';
@@ -21,9 +22,19 @@ interface PdfSources {
   seriesByCell: ReadonlyMap<string, PressureSeries>;
 }
 
-/** Lists the days of the period, from the first entry of the diary on. */
-export function listPeriodDays(entries: readonly Entry[], { startDate, endDate }: DateRange): WindowDay[] {
-  return listWindowDays(entries, addDays(endDate, 1), toEpochDay(endDate) - toEpochDay(startDate) + 1);
+/**
+ * Lists the days of the period, from the first entry of the diary on. The last 90 or 365 days also get the day before
+ * them: Report's windows of those lengths end yesterday, and the document must show the same counts.
+ */
+export function listPeriodDays(
+  entries: readonly Entry[],
+  { startDate, endDate }: DateRange,
+  today: LocalDate,
+): WindowDay[] {
+  const isReportWindow =
+    endDate >= today && [COUNT_WINDOW_DAYS, YEARLY_WINDOW_DAYS].includes(toEpochDay(today) - toEpochDay(startDate) + 1);
+  const dayCount = toEpochDay(endDate) - toEpochDay(startDate) + 1;
+  return listWindowDays(entries, addDays(endDate, 1), isReportWindow ? dayCount + 1 : dayCount);
 }
 
 function toPdfEntry(entry: Entry): PdfEntry {
@@ -40,9 +51,10 @@ export function createPdfContent({
   today,
   seriesByCell,
 }: PdfSources): Pick<PdfRequest, 'period' | 'entries' | 'days' | 'counts'> {
-  const days = classifyDays(listPeriodDays(entries, period), seriesByCell);
+  const classifiedDays = classifyDays(listPeriodDays(entries, period, today), seriesByCell);
+  const days = classifiedDays.filter(({ date }) => date >= period.startDate);
   const cellKeys = days.map(({ cell }) => cell && getCellKey(cell));
-  const pastDays = days.filter(({ date }) => date < today);
+  const pastDays = classifiedDays.filter(({ date }) => date < today);
   const countedDays = pastDays.length > COUNT_WINDOW_DAYS ? excludeLapses(pastDays, entries) : pastDays;
   return {
     period,
@@ -56,8 +68,13 @@ export function createPdfContent({
         hourlyTenths: series === undefined ? [] : [...sliceSeries(series, hours).tenths],
       };
     }),
-    counts: cellKeys.every((cellKey) => cellKey === null || seriesByCell.has(cellKey))
-      ? { ...compareDropDays(countedDays, entries.length), lapseDayCount: pastDays.length - countedDays.length }
+    counts: pastDays.every(({ cell }) => cell === null || seriesByCell.has(getCellKey(cell)))
+      ? {
+          ...compareDropDays(countedDays, entries.length),
+          startDate: pastDays[0]?.date ?? period.startDate,
+          endDate: pastDays.at(-1)?.date ?? period.endDate,
+          lapseDayCount: pastDays.length - countedDays.length,
+        }
       : null,
   };
 }

@@ -39,6 +39,8 @@ export const pdfRequestSchema = z.strictObject({
   days: z.array(pdfDaySchema).max(MAX_PERIOD_DAYS).describe('Consecutive, oldest first'),
   counts: z
     .object({
+      startDate: localDateSchema,
+      endDate: localDateSchema,
       dropDays: dayCountSchema,
       otherDays: dayCountSchema,
       windowDayCount: countSchema,

@@ -55,9 +55,10 @@ export async function fetchPdfFile(services: Services, { period, language }: Exp
   const { diary, deviceState, http, session } = services;
   const { entries, settings } = diary.state.getState();
   const { now, timeZone, regionCode } = deviceState.getState();
-  const seriesByCell = await loadSeries(services, listRequiredSeries(listPeriodDays(entries, period)));
+  const today = toLocalDate(now, timeZone);
+  const seriesByCell = await loadSeries(services, listRequiredSeries(listPeriodDays(entries, period, today)));
   const body: PdfRequest = {
-    ...createPdfContent({ entries, period, today: toLocalDate(now, timeZone), seriesByCell }),
+    ...createPdfContent({ entries, period, today, seriesByCell }),
     language,
     unit: settings.unit,
     paperSize: LETTER_PAPER_REGIONS.includes(regionCode) ? 'LETTER' : 'A4',

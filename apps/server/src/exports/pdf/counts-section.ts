@@ -1,3 +1,4 @@
+import { toPercent } from '@pressure-log/core/counts';
 import type { PdfRequest } from '@pressure-log/core/exports';
 import { DROP_DAY_THRESHOLD_TENTHS, formatPressure } from '@pressure-log/core/pressure';
 import { PDF_MESSAGES } from './messages';
@@ -32,11 +33,11 @@ export function writeCountsSection(writer: PageWriter, { counts, language, unit 
   const columns = titles.map((title) => ({ title, width: 1, isNumeric: title !== '' }));
   const rows = (['dropDays', 'otherDays'] as const).map((kind) => {
     const { dayCount, unwellCount } = counts[kind];
-    return [messages[kind], String(dayCount), String(unwellCount), `${Math.round((100 * unwellCount) / dayCount)}%`];
+    return [messages[kind], String(dayCount), String(unwellCount), `${toPercent(unwellCount, dayCount)}%`];
   });
   const captions = [
     messages.formatMethod(formatPressure(DROP_DAY_THRESHOLD_TENTHS, unit), formatPValue(result.pValue)),
-    messages.formatCoverage(counts.loggedDayCount, counts.windowDayCount),
+    messages.formatCoverage(`${counts.startDate} – ${counts.endDate}`, counts.loggedDayCount, counts.windowDayCount),
     ...exclusionCaptions,
   ];
   writer.writeParagraph(messages.verdicts[result.verdict], TEXT_STYLES.strongBody);

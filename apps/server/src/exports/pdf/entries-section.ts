@@ -2,6 +2,7 @@ import { getEntryDateTime, isUnwell } from '@pressure-log/core/entries';
 import type { PdfEntry, PdfRequest } from '@pressure-log/core/exports';
 import { formatPressureValue } from '@pressure-log/core/pressure';
 import { VOCABULARY } from '@pressure-log/core/vocabulary';
+import { getWarningLevel } from '@pressure-log/core/warning-signs';
 import { PDF_MESSAGES } from './messages';
 import type { PageWriter } from './page-writer';
 import { TEXT_STYLES } from './styles';
@@ -17,11 +18,12 @@ function createEntryRow(entry: PdfEntry, { language, unit }: PdfRequest): Cell[]
     entry.impact === null ? '' : `${messages.impact}: ${vocabulary.impactLevels[entry.impact]}`,
     tags && `${messages.tags}: ${tags}`,
   ];
+  const hasWarningSign = getWarningLevel(entry.symptoms) === 'emergency';
   return [
     `${date} ${time}\n${entry.badge === null ? '' : messages.badges[entry.badge]}`,
     { text: vocabulary.faces[entry.face], style: isUnwell(entry) ? TEXT_STYLES.unwellCell : TEXT_STYLES.cell },
     entry.pressureTenths === null ? '–' : formatPressureValue(entry.pressureTenths, unit),
-    symptomLines.join('\n'),
+    { text: symptomLines.join('\n'), style: hasWarningSign ? TEXT_STYLES.strongCell : TEXT_STYLES.cell },
     entry.doses.map(({ name, count }) => `${name} ×${count}`).join('\n'),
     entry.note,
   ];

@@ -1,10 +1,12 @@
 import { MIN_DAYS_PER_KIND, MIN_ENTRY_COUNT, MIN_LAPSE_DAYS } from '@pressure-log/core/counts';
+import { MEDICATION_LIMIT_DAYS } from '@pressure-log/core/medication';
 import type { Language } from '@pressure-log/core/settings';
 
 /** The reader is a doctor, so the wording is not the second person of the app's screens. */
 const en = {
   appName: 'Pressure Log',
   title: 'Symptom and air pressure diary',
+  patientName: 'Name',
   listSeparator: ', ',
   formatDays: (count: number): string => (count === 1 ? '1 day' : `${count} days`),
   formatPageNumber: (pageNumber: number, pageCount: number): string => `Page ${pageNumber} of ${pageCount}`,
@@ -17,11 +19,13 @@ const en = {
   headacheDays: 'Headache days',
   medicationDays: 'Acute medication days',
   symptoms: 'Symptoms',
+  warningSigns: 'Warning signs',
   impact: 'Impact',
   tags: 'Tags',
   none: 'None logged',
   months: 'Days in each month',
   month: 'Month',
+  overuseCaption: `In bold: at or above the medication-overuse limit of ${MEDICATION_LIMIT_DAYS.painkiller} days a month for painkillers, or ${MEDICATION_LIMIT_DAYS.triptanOrSimilar} for triptans, combination painkillers, opioids and ergots together.`,
   counts: 'Unwell days and pressure drops',
   dropDays: 'Drop days',
   otherDays: 'Other days',
@@ -35,8 +39,8 @@ const en = {
   },
   formatMethod: (threshold: string, pValue: string): string =>
     `On a drop day, pressure fell ${threshold} or more within six hours. Two-sided Fisher exact test, ${pValue}. This is a count, not a forecast.`,
-  formatCoverage: (loggedDayCount: number, dayCount: number): string =>
-    `Logged on ${loggedDayCount} of ${dayCount} days. Days without a log count as not unwell.`,
+  formatCoverage: (dates: string, loggedDayCount: number, dayCount: number): string =>
+    `${dates}: logged on ${loggedDayCount} of ${dayCount} days. Days without a log count as not unwell.`,
   formatUndetermined: (days: string): string => `Left out for incomplete pressure data: ${days}.`,
   formatLapses: (days: string): string =>
     `Left out as breaks of ${MIN_LAPSE_DAYS} or more days without a log: ${days}.`,
@@ -58,6 +62,7 @@ const en = {
 const ja: typeof en = {
   appName: '気圧ログ',
   title: '体調と気圧の記録',
+  patientName: '氏名',
   listSeparator: '、',
   formatDays: (count) => `${count}日`,
   formatPageNumber: (pageNumber, pageCount) => `${pageNumber} / ${pageCount} ページ`,
@@ -70,11 +75,13 @@ const ja: typeof en = {
   headacheDays: '頭痛の日',
   medicationDays: '頭痛薬を使った日',
   symptoms: '症状',
+  warningSigns: '危険なサイン',
   impact: '生活への支障',
   tags: 'タグ',
   none: '記録なし',
   months: '月ごとの日数',
   month: '月',
+  overuseCaption: `太字は薬の使いすぎの目安に達した月です（鎮痛薬は月${MEDICATION_LIMIT_DAYS.painkiller}日以上、トリプタン・複合鎮痛薬・オピオイド・エルゴタミンは合わせて月${MEDICATION_LIMIT_DAYS.triptanOrSimilar}日以上）。`,
   counts: '気圧低下と不調の日',
   dropDays: '気圧低下日',
   otherDays: 'その他の日',
@@ -87,8 +94,8 @@ const ja: typeof en = {
   },
   formatMethod: (threshold, pValue) =>
     `気圧低下日とは、6時間で${threshold}以上下がった日です。フィッシャーの正確確率検定（両側）で${pValue}。日数の集計であり、予測ではありません。`,
-  formatCoverage: (loggedDayCount, dayCount) =>
-    `${dayCount}日中${loggedDayCount}日に記録があります。記録のない日は不調なしとして数えます。`,
+  formatCoverage: (dates, loggedDayCount, dayCount) =>
+    `${dates}：${dayCount}日中${loggedDayCount}日に記録があります。記録のない日は不調なしとして数えます。`,
   formatUndetermined: (days) => `気圧データが足りない${days}は除いています。`,
   formatLapses: (days) => `記録が${MIN_LAPSE_DAYS}日以上途切れた期間の${days}は除いています。`,
   tooFewDays: `比較には${MIN_ENTRY_COUNT}件の記録と、気圧低下日・その他の日が各${MIN_DAYS_PER_KIND}日以上必要です。`,

@@ -10,15 +10,26 @@ import { PageWriter } from './page-writer';
 import { TEXT_STYLES } from './styles';
 import { writeMonthsSection, writeSummarySection } from './summary-section';
 
+const NAME_FIELD_WIDTH = 170;
+
 function formatPeriod({ period, language }: PdfRequest): string {
   const dateFormat = new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' });
   return [period.startDate, period.endDate].map((date) => dateFormat.format(Date.parse(date))).join(' – ');
+}
+
+/** The app knows no name, so the document has a blank for it. */
+function drawNameField(writer: PageWriter, label: string): void {
+  const startX = writer.left + writer.width - NAME_FIELD_WIDTH;
+  const baselineY = writer.y + TEXT_STYLES.subtitle.size;
+  writer.drawLabel(label, TEXT_STYLES.caption, { x: startX, baselineY });
+  writer.drawHorizontalRule(baselineY + 3, startX);
 }
 
 /** Returns the page count. */
 function writeSections(writer: PageWriter, request: PdfRequest): number {
   const messages = PDF_MESSAGES[request.language];
   writer.writeParagraph(messages.title, TEXT_STYLES.title);
+  drawNameField(writer, messages.patientName);
   writer.writeParagraph(formatPeriod(request), TEXT_STYLES.subtitle);
   writer.writeParagraph(VOCABULARY[request.language].medicalNotice, TEXT_STYLES.caption);
   if (request.entries.length === 0) {
