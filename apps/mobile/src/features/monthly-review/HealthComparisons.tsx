@@ -82,11 +82,9 @@ export function HeadacheComparison({
   const { t } = useTranslation();
   const timeZone = useTimeZone();
   const today = useToday();
-  if (pressure.status !== 'ready') return null;
-  const comparison = compareHeadacheDays(
-    collectHeadacheDates(headaches ?? [], month, timeZone),
-    pressure.days.filter((day) => day.date < today),
-  );
+  const days = pressure.days.filter((day) => day.date < today && day.isDropDay !== null);
+  if (pressure.status !== 'ready' || days.length === 0) return null;
+  const comparison = compareHeadacheDays(collectHeadacheDates(headaches ?? [], month, timeZone), days);
   return (
     <>
       <Text role="heading" variant="headline" style={styles.headacheTitle}>
@@ -98,7 +96,11 @@ export function HeadacheComparison({
           label={t(`report.counts.${kind}`)}
           value={comparison[kind].headacheCount}
           maxValue={comparison[kind].dayCount}
-          valueText={t('monthlyReview.health.headacheOn', { ...comparison[kind] })}
+          valueText={
+            comparison[kind].dayCount === 0
+              ? t('monthlyReview.health.noDays')
+              : t('monthlyReview.health.headacheOn', { ...comparison[kind] })
+          }
           color={kind === 'dropDays' ? 'cautionBar' : 'accent'}
         />
       ))}

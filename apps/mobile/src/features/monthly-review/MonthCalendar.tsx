@@ -15,7 +15,8 @@ const MARK_SIZE = 14;
 const DROP_MARK = <Icon icon={TrendingDown} color="caution" size={MARK_SIZE} />;
 const PERIOD_MARK = <Icon icon={Droplet} color="accent" size={MARK_SIZE} />;
 
-export function MonthCalendar({ review: { month, pressure } }: { review: MonthReview }): ReactNode {
+export function MonthCalendar({ review }: { review: MonthReview }): ReactNode {
+  const { month, pressure, undeterminedDayCount } = review;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDate } = useFormatter();
@@ -60,6 +61,11 @@ export function MonthCalendar({ review: { month, pressure } }: { review: MonthRe
         ]}
       />
       <PressureStatus status={pressure.status} />
+      {pressure.status === 'ready' && undeterminedDayCount > 0 && (
+        <Text variant="footnote" color="secondaryText">
+          {t('monthlyReview.calendar.undetermined', { count: undeterminedDayCount })}
+        </Text>
+      )}
     </Card>
   );
 }

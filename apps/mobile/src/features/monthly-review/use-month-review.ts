@@ -19,6 +19,8 @@ export interface MonthReview {
   previousMonth: MonthSummary;
   /** The days of `month` up to and including today. */
   elapsedDayCount: number;
+  /** The days before today that are neither drop days nor other days, including those before the first entry. */
+  undeterminedDayCount: number;
   pressure: { status: PressureHistoryResult['status']; days: ClassifiedDay[] };
 }
 
@@ -39,6 +41,10 @@ export function useMonthReview(epochMonth: number): MonthReview {
   const month = useMonthSummary(epochMonth);
   const previousMonth = useMonthSummary(epochMonth - 1);
   const endDate = month.endDate < today ? month.endDate : today;
-  const elapsedDayCount = listDates({ startDate: month.startDate, endDate }).length;
-  return { month, previousMonth, elapsedDayCount, pressure: useClassifiedDays(elapsedDayCount, addDays(endDate, 1)) };
+  const elapsedDates = listDates({ startDate: month.startDate, endDate });
+  const pressure = useClassifiedDays(elapsedDates.length, addDays(endDate, 1));
+  const undeterminedDayCount = elapsedDates.filter(
+    (date) => date < today && !pressure.days.some((day) => day.date === date && day.isDropDay !== null),
+  ).length;
+  return { month, previousMonth, elapsedDayCount: elapsedDates.length, undeterminedDayCount, pressure };
 }

@@ -8,7 +8,13 @@ export const monthlyReview = {
   headline_one: 'You logged on {{count}} day and felt unwell on {{unwellCount}}.',
   headline_other: 'You logged on {{count}} days and felt unwell on {{unwellCount}}.',
   empty: 'No logs in this month.',
-  calendar: { face: 'Worst face of the day', period: 'Period', noLog: 'No log' },
+  calendar: {
+    face: 'Worst face of the day',
+    period: 'Period',
+    noLog: 'No log',
+    undetermined_one: 'Pressure data is missing for {{count}} day, so a drop on it is not marked.',
+    undetermined_other: 'Pressure data is missing for {{count}} days, so drops on them are not marked.',
+  },
   totals: {
     title: 'Beside the month before',
     periodDays: 'Period days',
@@ -42,6 +48,7 @@ export const monthlyReview = {
     note: 'Health data is read on this phone and never saved or sent.',
     headacheTitle: 'Headaches and pressure',
     headacheOn: 'headache on {{headacheCount}} of {{dayCount}}',
+    noDays: 'None this month',
     headacheSources: 'Headaches come from your health app and your logs. One month is too short to show a link.',
     headacheLogsOnly:
       'Your health app has no headache records, so these come from your logs. One month is too short to show a link.',

@@ -10,7 +10,12 @@ export const monthlyReview: Translation<typeof en.monthlyReview> = {
   nextYear: '次の年',
   headline_other: '記録した{{count}}日のうち、不調は{{unwellCount}}日でした。',
   empty: 'この月の記録はありません。',
-  calendar: { face: 'その日いちばんつらい記録', period: '生理', noLog: '記録なし' },
+  calendar: {
+    face: 'その日いちばんつらい記録',
+    period: '生理',
+    noLog: '記録なし',
+    undetermined_other: '気圧データのない日が{{count}}日あり、その日の気圧低下は表示できません。',
+  },
   totals: {
     title: '前の月との比較',
     periodDays: '生理の日',
@@ -44,6 +49,7 @@ export const monthlyReview: Translation<typeof en.monthlyReview> = {
     note: 'ヘルスケアデータはこの端末で読み取るだけで、保存も送信もしません。',
     headacheTitle: '頭痛と気圧',
     headacheOn: '{{dayCount}}日中{{headacheCount}}日に頭痛',
+    noDays: 'この月はありません',
     headacheSources:
       '頭痛は、ヘルスケアアプリとこのアプリの記録から数えています。1か月だけでは、関係があるかどうかはわかりません。',
     headacheLogsOnly:
