@@ -9,7 +9,7 @@ import { PDF_MESSAGES } from './messages';
 import type { PageWriter } from './page-writer';
 import { COLORS, TEXT_STYLES } from './styles';
 
-const PLOT_HEIGHT = 130;
+const PLOT_HEIGHT = 115;
 const PANEL_HEIGHT = PLOT_HEIGHT + 36;
 const LEGEND_HEIGHT = 18;
 const AXIS_WIDTH = 30;
