@@ -1,3 +1,4 @@
+import { isForecastUsable } from '@pressure-log/core/alerts';
 import { readEntryPressure, type EntryFields } from '@pressure-log/core/entries';
 import type { GridCell, PressureSeries } from '@pressure-log/core/pressure';
 import { TIER_LIMITS } from '@pressure-log/core/tiers';
@@ -17,8 +18,8 @@ const RETRY_INTERVAL_MS = 15 * MINUTE_MS;
 export interface Forecast {
   series: PressureSeries;
   elevationMeters: number | null;
-  modelRunTime: number;
-  fetchedAt: number;
+  /** The time of the download, or that of the model run if the server has had no new run for two days. */
+  updatedAt: number;
 }
 
 async function fetchForecast({ http, adapters, pressureHistory }: Services, cell: GridCell): Promise<Forecast> {
@@ -27,11 +28,12 @@ async function fetchForecast({ http, adapters, pressureHistory }: Services, cell
   const series = parseHourlyPressure(response.hourly);
   // A full disk must not hide the forecast. Days that were not stored are downloaded again when needed.
   await pressureHistory.saveSeries(cell, series).catch(() => {});
+  const modelRunTime = Date.parse(response.modelRunTime);
+  const now = adapters.clock.getTime();
   return {
     series,
     elevationMeters: response.elevationMeters,
-    modelRunTime: Date.parse(response.modelRunTime),
-    fetchedAt: adapters.clock.getTime(),
+    updatedAt: isForecastUsable(modelRunTime, now) ? now : modelRunTime,
   };
 }
 
@@ -60,8 +62,8 @@ export function useForecast(cell: GridCell | null): UseQueryResult<Forecast> {
   return useQuery(createForecastQuery(useServices(), cell));
 }
 
-export function useIsForecastStale({ fetchedAt }: Forecast): boolean {
-  return useStore(useServices().deviceState, ({ now }) => isSeriesStale(fetchedAt, now));
+export function useIsForecastStale({ updatedAt }: Forecast): boolean {
+  return useStore(useServices().deviceState, ({ now }) => isSeriesStale(updatedAt, now));
 }
 
 /** Returns the epoch hour whose value is the current pressure. */
@@ -76,5 +78,5 @@ export function findCachedEntryPressure(
 ): EntryFields['pressure'] {
   const forecast = queryClient.getQueryData<Forecast>(getForecastQueryKey(entry.cell));
   if (forecast === undefined || !onlineManager.isOnline()) return null;
-  return isSeriesStale(forecast.fetchedAt, adapters.clock.getTime()) ? null : readEntryPressure(entry, forecast.series);
+  return isSeriesStale(forecast.updatedAt, adapters.clock.getTime()) ? null : readEntryPressure(entry, forecast.series);
 }

@@ -22,7 +22,12 @@ import type { HttpClient } from '../api/http-client';
 import type { KeyValueStore } from '../interfaces/key-value-store';
 
 const DAYS_PER_CHUNK = 256;
-/** A day with missing hours is requested again after this fraction of its age: old gaps are rarely filled. */
+/**
+ * After an outage the server replaces days of an old forecast or of the fallback model. A copy that missed the
+ * replacement would show a false drop next to the days that were downloaded later.
+ */
+const REVISION_PERIOD_MS = 30 * DAY_MS;
+/** An older day with missing hours is requested again after this fraction of its age: old gaps are rarely filled. */
 const RETRY_AGE_FRACTION = 1 / 30;
 
 interface StoredDay {
@@ -45,8 +50,9 @@ function getChunkKey(cell: GridCell, epochDay: number): string {
 function needsDownload(day: StoredDay | undefined, epochDay: number, now: number): boolean {
   if (day === undefined) return true;
   const ageAtFetchMs = day.fetchedAt - (epochDay + 1) * DAY_MS;
-  const isFinal = ageAtFetchMs >= DAY_MS && !day.tenths.includes(null);
-  return !isFinal && Math.abs(now - day.fetchedAt) > Math.max(HOUR_MS, ageAtFetchMs * RETRY_AGE_FRACTION);
+  const elapsedMs = Math.abs(now - day.fetchedAt);
+  if (ageAtFetchMs < REVISION_PERIOD_MS) return elapsedMs > HOUR_MS;
+  return day.tenths.includes(null) && elapsedMs > ageAtFetchMs * RETRY_AGE_FRACTION;
 }
 
 export class PressureHistory {

@@ -4,17 +4,17 @@ import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { openMemoryServices } from '../../../../test/support/memory-services';
 import { ApiError } from '../api/http-client';
 import { startEntryBackfill } from './entry-backfill';
-import { getRefetchIntervalMs } from './forecast';
+import { createForecastQuery, getRefetchIntervalMs } from './forecast';
 import { getForecastQueryKey } from './query-keys';
 
 const TOKYO = { lat: 35.75, lon: 139.75 };
 const DENVER = { lat: 39.75, lon: -105 };
 const POLL_OPTIONS = { timeout: 20_000 };
 
-let services, device, listEntries, requests, isServerReady;
+let services, device, listEntries, requests, isServerReady, denverHpa;
 
 async function answerRequest(url) {
-  const { lat, lon, startDate, endDate } = Object.fromEntries(new URL(url).searchParams);
+  const { lat, lon, startDate = '2027-01-13', endDate = startDate } = Object.fromEntries(new URL(url).searchParams);
   requests.push({ startDate, endDate });
   if (!isServerReady) return Response.json({ code: 'forecast_not_ready', message: '' }, { status: 503 });
   const time = listDates({ startDate, endDate }).flatMap((date) =>
@@ -24,12 +24,13 @@ async function answerRequest(url) {
     cell: { lat: Number(lat), lon: Number(lon) },
     elevationMeters: 0,
     modelRunTime: '2027-01-13T06:00:00Z',
-    hourly: { time, surface_pressure: time.map(() => (Number(lat) === DENVER.lat ? 835 : 1013)) },
+    hourly: { time, surface_pressure: time.map(() => (Number(lat) === DENVER.lat ? denverHpa : 1013)) },
   });
 }
 
 beforeEach(async () => {
   requests = [];
+  denverHpa = 835;
   isServerReady = true;
   ({ services, device, listEntries } = await openMemoryServices({ network: { fetch: answerRequest } }));
 });
@@ -45,8 +46,31 @@ describe('getRefetchIntervalMs', () => {
   });
 });
 
+describe('createForecastQuery', () => {
+  it.each([
+    { now: '2027-01-15T06:00Z', expected: '2027-01-15T06:00Z' },
+    { now: '2027-01-15T06:01Z', expected: '2027-01-13T06:00Z' },
+  ])('dates a download at $now by its model run only if that is over 48 hours old', async ({ now, expected }) => {
+    device.now = Date.parse(now);
+    const { updatedAt } = await services.queryClient.fetchQuery(createForecastQuery(services, TOKYO));
+    expect(updatedAt).toBe(Date.parse(expected));
+  });
+});
+
 describe('PressureHistory', () => {
-  it('downloads 500 days in two requests, newest first, and never downloads a complete day again', async () => {
+  it('replaces days of the fallback model, so that they never adjoin days of the main model', async () => {
+    const startHour = toEpochHour(device.now - 5 * DAY_MS);
+    const request = { cell: DENVER, startHour, endHour: startHour + 10 * 24 };
+    denverHpa = 845;
+    await services.pressureHistory.downloadSeries(request);
+    denverHpa = 835;
+    device.now += 60 * DAY_MS;
+    await services.pressureHistory.downloadSeries(request);
+    expect((await services.pressureHistory.readSeries(request)).tenths).toEqual(Array(10 * 24).fill(8350));
+  });
+
+  it('downloads 500 days in two requests, newest first, and never downloads a complete old day again', async () => {
+    device.now += 30 * DAY_MS;
     const endHour = toEpochHour(Date.parse('2027-01-01T00:00:00Z'));
     const request = { cell: TOKYO, startHour: endHour - 500 * 24, endHour };
     expect(await services.pressureHistory.readSeries(request)).toBeNull();

@@ -14,7 +14,7 @@ const getFrontTenths = (offset) => 10130 - 10 * Math.min(Math.max(offset - 30, 0
 function createTestSnapshot(getTenths, { language = 'en', unit = 'hPa' } = {}) {
   const tenths = Array.from({ length: 100 }, (_, index) => getTenths(index - 10));
   const snapshot = createSnapshot({
-    forecast: { series: { startHour: toEpochHour(NOW) - 10, tenths }, fetchedAt: NOW - HOUR_MS },
+    forecast: { series: { startHour: toEpochHour(NOW) - 10, tenths }, updatedAt: NOW - HOUR_MS },
     locationName: '',
     alertRule: DROP_DAY_RULE,
     hasWidgetGraph: false,

@@ -17,7 +17,7 @@ const TREND_SYMBOLS = { falling: '↘\uFE0E', steady: '→', rising: '↗\uFE0E'
 const MISSING_VALUE_TEXT = '–';
 
 export interface SnapshotOptions {
-  forecast: Pick<Forecast, 'series' | 'fetchedAt'>;
+  forecast: Pick<Forecast, 'series' | 'updatedAt'>;
   locationName: string;
   alertRule: AlertRule;
   hasWidgetGraph: boolean;
@@ -73,16 +73,16 @@ export function createSnapshot(options: SnapshotOptions): PressureSnapshot | nul
     };
   }
 
-  const fetched = toLocalDateTime(forecast.fetchedAt, timeZone);
+  const updated = toLocalDateTime(forecast.updatedAt, timeZone);
   return {
     formatVersion: SNAPSHOT_FORMAT_VERSION,
     locationName: options.locationName || t('common.currentLocation'),
     unit: formatter.unit,
     hasWidgetGraph: options.hasWidgetGraph,
-    staleTime: forecast.fetchedAt + MAX_SERIES_AGE_MS,
+    staleTime: forecast.updatedAt + MAX_SERIES_AGE_MS,
     updatedText: t('companions.updated', {
-      date: formatter.formatDate(fetched.date, 'monthDay'),
-      time: formatter.formatTime(fetched.time),
+      date: formatter.formatDate(updated.date, 'monthDay'),
+      time: formatter.formatTime(updated.time),
     }),
     minimumText: formatter.formatPressureValue(minTenths),
     maximumText: formatter.formatPressureValue(maxTenths),

@@ -12,7 +12,7 @@ export function ForecastUpdateNote({ forecast }: { forecast: Forecast }): ReactN
   const today = useToday();
   const isOnline = useIsOnline();
   const isStale = useIsForecastStale(forecast);
-  const { date, time } = toLocalDateTime(forecast.fetchedAt, useTimeZone());
+  const { date, time } = toLocalDateTime(forecast.updatedAt, useTimeZone());
   const updateTime =
     date === today
       ? formatTime(time)

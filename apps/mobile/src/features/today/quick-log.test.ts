@@ -60,7 +60,7 @@ it.each([
   await services.diary.saveLocation({ id: CURRENT_LOCATION_ID, ...fields });
   services.queryClient.setQueryData(getForecastQueryKey(cell), {
     series: { startHour: toEpochHour(device.now), tenths: [10084] },
-    fetchedAt: device.now - ageHours * HOUR_MS,
+    updatedAt: device.now - ageHours * HOUR_MS,
   });
   await quickLog.logNow(3);
   expect(listEntries()[0].cell).toEqual(cell);
