@@ -33,6 +33,7 @@ describe('GET /geocoding/search', () => {
     { query: '  ＬＯＮＤＯＮ ', expected: { name: 'London', country: 'United Kingdom' } },
     { query: 'new york', expected: { name: 'New York City' } },
     { query: 'saint louis', expected: { region: 'Missouri' } },
+    { query: 'Ft. Worth', expected: { name: 'Fort Worth' } },
     { query: 'Paris, TX', expected: { name: 'Paris', region: 'Texas' } },
     { query: 'portland maine usa', expected: { name: 'Portland', region: 'Maine' } },
     { query: 'london canada', expected: { name: 'London', region: 'Ontario' } },
@@ -50,6 +51,11 @@ describe('GET /geocoding/search', () => {
   it.each([
     { query: 'よこはま', expected: { name: '横浜', region: '神奈川県', country: '日本' } },
     { query: '札幌', expected: { name: '札幌市', region: '北海道' } },
+    { query: '神奈川県横浜市港北区', expected: { name: '横浜' } },
+    { query: '東京都 府中市', expected: { name: '府中', region: '東京都' } },
+    { query: 'さいたま市', expected: { region: '埼玉県' } },
+    { query: '世田谷区', expected: { name: '東京' } },
+    { query: '北海道', expected: { name: '札幌' } },
     { query: '那覇', expected: { region: '沖縄県' } },
     { query: 'デンバー', expected: { name: 'デンバー', country: 'アメリカ合衆国' } },
   ])('answers "$query" in Japanese', async ({ query, expected }) => {

@@ -11,6 +11,7 @@ import { buildCellIndex, findCellCity, type CellIndex } from './cell-index';
 import { loadCities, type City } from './cities';
 import { resolveCityTimeZone } from './city-time-zone';
 import { getCityName, getCountryName, getRegionName } from './display-names';
+import { searchJapaneseAddress } from './japanese-address';
 import { buildSearchIndex, searchCities, type SearchIndex } from './search-index';
 
 const languageSchema = z.enum(LANGUAGES).default('en');
@@ -46,7 +47,11 @@ export function createGeocodingFeature(_context: FeatureContext): ServerFeature 
     registerRoutes(app) {
       app.get('/geocoding/search', { schema: searchSchema }, async ({ query: { query, language, country } }) => {
         searchIndex ??= getCities().then(buildSearchIndex);
-        const matches = searchCities(await searchIndex, query, country).map((city) => ({
+        const index = await searchIndex;
+        const citiesByName = searchCities(index, query, country);
+        const matchingCities =
+          citiesByName.length > 0 ? citiesByName : searchJapaneseAddress(index, await getCities(), query);
+        const matches = matchingCities.map((city) => ({
           id: city.id,
           name: getCityName(city, language, query),
           region: getRegionName(city, language),

@@ -2,11 +2,12 @@ import type { City } from './cities';
 import { buildCityIndex } from './city-index';
 import { getCountryName, getRegionName } from './display-names';
 
-const MAX_MATCH_COUNT = 12;
+export const MAX_MATCH_COUNT = 12;
 /** Places whose population is recorded as 0 still rank by how well they match. */
 const MIN_POPULATION = 500;
 const MAX_SHORT_PREFIX_LENGTH = 3;
 const PREFERRED_COUNTRY_WEIGHT = 8;
+const WORDS_BY_ABBREVIATION: Record<string, string> = { st: 'saint', ft: 'fort', mt: 'mount' };
 const COUNTRY_ABBREVIATIONS: Partial<Record<string, string>> = { US: 'usa', GB: 'uk', AE: 'uae' };
 
 interface SearchItem {
@@ -27,7 +28,7 @@ function normalizeText(text: string): string {
     .normalize('NFC')
     .replace(/[^\p{L}\p{M}\p{N},]+/gu, ' ')
     .replace(/ ?, ?/g, ',')
-    .replace(/\bst\b(?= )/g, 'saint')
+    .replace(/\b[sfm]t(?= )/g, (abbreviation) => WORDS_BY_ABBREVIATION[abbreviation]!)
     .trim();
 }
 
