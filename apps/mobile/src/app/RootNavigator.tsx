@@ -22,6 +22,7 @@ import type { RootStackParamList } from '../navigation/routes';
 import { useStoredValue } from '../services/hooks';
 import { IS_ONBOARDED } from '../storage/preferences';
 import { useTheme, type Theme } from '../ui';
+import { renderScreenBoundary } from './screen-boundary';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -53,6 +54,7 @@ export function RootNavigator({ onboardedContent }: { onboardedContent: ReactNod
   return (
     <NavigationContainer theme={toNavigationTheme(theme)} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        screenLayout={renderScreenBoundary}
         screenOptions={{
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',

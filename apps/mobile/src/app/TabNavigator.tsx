@@ -15,6 +15,7 @@ import { SettingsScreen } from '../features/settings';
 import { TodayScreen } from '../features/today';
 import type { TabParamList } from '../navigation/routes';
 import { typography, useTheme } from '../ui';
+import { renderScreenBoundary } from './screen-boundary';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -31,6 +32,7 @@ export function TabNavigator(): ReactNode {
   });
   return (
     <Tab.Navigator
+      screenLayout={renderScreenBoundary}
       screenOptions={{
         headerShown: false,
         freezeOnBlur: true,

@@ -16,6 +16,7 @@ export const common = {
   currentLocation: 'Current location',
   listSeparator: ', ',
   saveFailed: 'That change was not saved. Check that your phone has free space, then try again.',
+  screenError: { title: 'This screen could not be shown', message: 'Your saved logs are not affected.' },
   storageError: {
     title: 'Your logs could not be opened',
     message:

@@ -7,7 +7,7 @@ export const diary = {
   olderKept: 'Your older logs are kept',
   olderKeptMessage: 'The Diary shows the last {{dayCount}} days. Older logs still count in your report.',
   dropDay: 'Drop day',
-  noPressure: 'No pressure yet',
+  noPressure: 'No pressure data',
   barometer: 'Barometer {{pressure}}',
   addedLater: 'Added later',
   imported: 'Imported',

@@ -10,7 +10,7 @@ export const diary: Translation<typeof en.diary> = {
   olderKept: '以前の記録も残っています',
   olderKeptMessage: 'ここには過去{{dayCount}}日分を表示します。それより前の記録もレポートには反映されます。',
   dropDay: '気圧低下日',
-  noPressure: '気圧は未取得です',
+  noPressure: '気圧データなし',
   barometer: '気圧計 {{pressure}}',
   addedLater: 'あとから追加',
   imported: '取り込み',
