@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, spacing, useTheme, type ColorName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useFontScale } from './use-font-scale';
 
 const VARIANT_COLORS = {
   primary: { foreground: 'onAccent', background: 'accent' },
@@ -58,9 +59,10 @@ interface IconButtonProps extends TouchableProps {
 }
 
 export function IconButton({ icon, label, color = 'accent', style, ...props }: IconButtonProps): ReactNode {
+  const size = Math.min(22 * useFontScale(), 32);
   return (
     <Touchable {...props} aria-label={label} style={[styles.iconButton, style]}>
-      <Icon icon={icon} color={color} size={22} />
+      <Icon icon={icon} color={color} size={size} />
     </Touchable>
   );
 }

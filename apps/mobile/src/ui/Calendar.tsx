@@ -26,6 +26,7 @@ export function CalendarGrid({ range, renderDay }: CalendarGridProps): ReactNode
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.5}
             style={styles.day}
           >
             {formatDate(date, 'weekday')}

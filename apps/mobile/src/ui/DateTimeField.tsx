@@ -5,6 +5,11 @@ import { useServices } from '../services/context';
 import { Text } from './Text';
 import { FieldError } from './TextField';
 import { spacing } from './theme';
+import { useFontScale } from './use-font-scale';
+
+const MIN_WIDTH = 140;
+/** The content of a card on a 320-point screen. */
+const MAX_SCALED_MIN_WIDTH = 256;
 
 interface FieldProps {
   label: string;
@@ -13,8 +18,9 @@ interface FieldProps {
 }
 
 function PickerField({ label, error, style, children }: FieldProps & { children: ReactNode }): ReactNode {
+  const minWidth = Math.min(MIN_WIDTH * useFontScale(), MAX_SCALED_MIN_WIDTH);
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, style, { minWidth }]}>
       <Text variant="label">{label}</Text>
       {children}
       <FieldError message={error} />

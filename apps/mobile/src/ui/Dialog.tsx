@@ -1,8 +1,9 @@
-import { createContext, use, useCallback, useState, type ReactNode } from 'react';
+import { createContext, use, useCallback, useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { ListSection } from './List';
 import { Text } from './Text';
 import { radius, spacing, useTheme } from './theme';
 
@@ -22,11 +23,11 @@ export function Dialog({
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top }]}
+        style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + spacing.sm }]}
       >
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { backgroundColor: colors.surface, marginBottom: insets.bottom + spacing.lg }]}
+          style={[styles.sheet, { backgroundColor: colors.surface, marginBottom: insets.bottom + spacing.sm }]}
         >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Text role="heading" variant="title">
@@ -37,6 +38,15 @@ export function Dialog({
         </View>
       </KeyboardAvoidingView>
     </Modal>
+  );
+}
+
+/** Aligns the text of list rows with the title of their dialog. */
+export function DialogList(props: ComponentProps<typeof ListSection>): ReactNode {
+  return (
+    <View style={styles.list}>
+      <ListSection {...props} />
+    </View>
   );
 }
 
@@ -96,7 +106,8 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', paddingHorizontal: spacing.lg },
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', paddingHorizontal: spacing.sm },
   sheet: { flexShrink: 1, width: '100%', maxWidth: 480, borderRadius: radius.card },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.lg },
+  list: { marginHorizontal: -spacing.lg },
 });

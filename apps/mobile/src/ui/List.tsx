@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon } from './Icon';
@@ -135,7 +136,7 @@ export function RadioRow({
       style={styles.row}
     >
       <RowLabel {...labelProps} />
-      <View style={styles.checkmark}>{isSelected && <Icon icon={Check} color="accent" size={22} />}</View>
+      <Icon icon={isSelected ? CircleCheck : Circle} color={isSelected ? 'accent' : 'outline'} size={24} />
     </Touchable>
   );
 }
@@ -156,5 +157,4 @@ const styles = StyleSheet.create({
   label: { flex: 1, gap: 2 },
   track: { width: 50, padding: 3, borderWidth: 1, borderRadius: radius.round },
   thumb: { width: 22, height: 22, borderRadius: radius.round },
-  checkmark: { width: 22 },
 });

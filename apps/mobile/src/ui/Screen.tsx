@@ -38,7 +38,16 @@ export function Screen({ footer, ...bodyProps }: BodyProps & { footer?: ReactNod
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={headerHeight} style={styles.fill}>
         <Body {...bodyProps} />
-        {footer && <View style={[styles.footer, { borderColor: colors.separator }]}>{footer}</View>}
+        {footer && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={[styles.footer, { borderColor: colors.separator }]}
+            contentContainerStyle={styles.footerContent}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -55,7 +64,7 @@ export function TabScreen({
     <View style={[styles.fill, { paddingTop: insets.top }]}>
       {title !== undefined && (
         <View style={styles.titleRow}>
-          <Text role="heading" variant="largeTitle" style={styles.fill}>
+          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={1.5}>
             {title}
           </Text>
           {action}
@@ -69,15 +78,16 @@ export function TabScreen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-  },
+  // With large text and the keyboard open, an unbounded footer would cover the focused field.
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%', borderTopWidth: StyleSheet.hairlineWidth },
+  footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
     minHeight: MIN_TOUCH_TARGET,
     marginTop: spacing.md,
     paddingHorizontal: spacing.lg,

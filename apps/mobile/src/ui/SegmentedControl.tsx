@@ -43,5 +43,5 @@ export function SegmentedControl<T extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
-  segment: { flexGrow: 1, paddingHorizontal: spacing.sm, borderRadius: radius.control },
+  segment: { flexGrow: 1, paddingHorizontal: spacing.xs, borderRadius: radius.control },
 });

@@ -13,6 +13,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="standard"
       {...props}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

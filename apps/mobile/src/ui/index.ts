@@ -21,3 +21,4 @@ export * from './TextField';
 export * from './Toast';
 export * from './Touchable';
 export * from './theme';
+export * from './use-font-scale';

@@ -39,7 +39,7 @@ function AlertReport({ history }: { history: AlertHistory }): ReactNode {
           <ShareBar
             key={name}
             label={t(`alerts.card.${name}`)}
-            color={name === 'alertDays' ? 'caution' : 'accent'}
+            color={name === 'alertDays' ? 'cautionBar' : 'accent'}
             value={summary[name].unwellCount}
             maxValue={summary[name].dayCount}
             valueText={t('report.counts.unwellOn', { ...summary[name] })}
@@ -100,5 +100,12 @@ export function AlertsCard(): ReactNode {
 
 const styles = StyleSheet.create({
   statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  statistic: { flexGrow: 1, minWidth: '28%', padding: spacing.sm, borderRadius: radius.control, alignItems: 'center' },
+  statistic: {
+    flexGrow: 1,
+    minWidth: '28%',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+    alignItems: 'center',
+  },
 });

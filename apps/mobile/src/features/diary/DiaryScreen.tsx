@@ -102,7 +102,7 @@ export function DiaryScreen({ route, navigation }: BottomTabScreenProps<TabParam
 }
 
 const styles = StyleSheet.create({
-  addButton: { maxWidth: '50%', paddingHorizontal: 0 },
+  addButton: { maxWidth: '100%', paddingHorizontal: 0 },
   list: { flex: 1 },
   header: { paddingHorizontal: spacing.lg },
   footer: { padding: spacing.lg },

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { TabScreen } from '../../ui';
 import { useForecast } from '../../weather/forecast';
 import { LocationSwitcher, useSelectedLocation } from '../locations';
@@ -16,11 +15,7 @@ export function GraphScreen(): ReactNode {
     <TabScreen
       title={t('graph.title')}
       action={
-        location && (
-          <View style={styles.switcher}>
-            <LocationSwitcher testID="graph-location-switcher" location={location} onSelect={setLocationId} />
-          </View>
-        )
+        location && <LocationSwitcher testID="graph-location-switcher" location={location} onSelect={setLocationId} />
       }
     >
       {location === null || query.data === undefined ? (
@@ -31,7 +26,3 @@ export function GraphScreen(): ReactNode {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  switcher: { maxWidth: '50%' },
-});

@@ -6,8 +6,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../i18n/use-formatter';
-import { Card, spacing, Text } from '../../ui';
+import { Card, spacing, Text, useFontScale } from '../../ui';
 import { findVisibleDrops, sliceVisibleSeries } from '../pressure-chart';
+
+const MIN_CELL_WIDTH = 100;
 
 interface RangeStatisticsProps {
   series: PressureSeries;
@@ -18,6 +20,7 @@ interface RangeStatisticsProps {
 export function RangeStatistics({ series, range, entries }: RangeStatisticsProps): ReactNode {
   const { t } = useTranslation();
   const { formatPressure } = useFormatter();
+  const minWidth = MIN_CELL_WIDTH * useFontScale();
   const extremes = findExtremes(sliceVisibleSeries(series, range));
   const largestDrop = findLargestDrop(findVisibleDrops(series, range, DROP_DAY_RULE));
   if (extremes === null) {
@@ -37,7 +40,7 @@ export function RangeStatistics({ series, range, entries }: RangeStatisticsProps
   return (
     <Card testID="graph-statistics" style={styles.grid}>
       {statistics.map(([name, value]) => (
-        <View key={name} accessible style={styles.cell}>
+        <View key={name} accessible style={[styles.cell, { minWidth }]}>
           <Text variant="caption" color="secondaryText">
             {t(`graph.statistics.${name}`)}
           </Text>

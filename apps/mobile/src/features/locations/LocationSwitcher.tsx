@@ -4,10 +4,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useRootNavigation } from '../../navigation/routes';
 import { useLocations, useTier } from '../../services/hooks';
-import { Button, Dialog, Icon, ListSection, RadioRow, spacing, Text, Touchable } from '../../ui';
+import { Button, Dialog, DialogList, Icon, RadioRow, spacing, Text, Touchable } from '../../ui';
 
 function useAvailableLocations(): readonly Location[] {
   return useLocations().slice(0, useTier().locationCount);
@@ -59,20 +59,18 @@ export function LocationSwitcher({ testID, location, onSelect }: LocationSwitche
       </Touchable>
       {isOpen && (
         <Dialog title={t('locations.switcherTitle')} onClose={() => setIsOpen(false)}>
-          <View style={styles.options}>
-            <ListSection role="radiogroup">
-              {locations.map((option) => (
-                <RadioRow
-                  key={option.id}
-                  icon={option.followsDevice ? Navigation : MapPin}
-                  title={option.name || t('common.currentLocation')}
-                  subtitle={option.id === CURRENT_LOCATION_ID && option.name ? t('common.currentLocation') : undefined}
-                  isSelected={option.id === location.id}
-                  onSelect={() => selectLocation(option.id)}
-                />
-              ))}
-            </ListSection>
-          </View>
+          <DialogList role="radiogroup">
+            {locations.map((option) => (
+              <RadioRow
+                key={option.id}
+                icon={option.followsDevice ? Navigation : MapPin}
+                title={option.name || t('common.currentLocation')}
+                subtitle={option.id === CURRENT_LOCATION_ID && option.name ? t('common.currentLocation') : undefined}
+                isSelected={option.id === location.id}
+                onSelect={() => selectLocation(option.id)}
+              />
+            ))}
+          </DialogList>
           <Button variant="secondary" label={t('locations.manage')} onPress={openLocations} />
           <Button variant="plain" label={t('common.close')} onPress={() => setIsOpen(false)} />
         </Dialog>
@@ -82,7 +80,6 @@ export function LocationSwitcher({ testID, location, onSelect }: LocationSwitche
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
+  button: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
   name: { flexShrink: 1 },
-  options: { marginHorizontal: -spacing.lg },
 });

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, Text } from '../../ui';
+import { spacing, Text, useFontScale } from '../../ui';
+
+const MIN_WIDTH = 110;
 
 export function StatisticGrid({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.grid}>{children}</View>;
 }
 
 export function Statistic({ label, value, note }: { label: string; value: string; note?: string }): ReactNode {
+  const minWidth = MIN_WIDTH * useFontScale();
   return (
-    <View accessible style={styles.statistic}>
+    <View accessible style={[styles.statistic, { minWidth }]}>
       <Text variant="footnote" color="secondaryText">
         {label}
       </Text>

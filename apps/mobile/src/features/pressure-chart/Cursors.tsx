@@ -30,7 +30,8 @@ export function NowCursor({ plot }: { plot: Plot }): ReactNode {
   const hour = useNow() / HOUR_MS;
   if (hour < plot.range.startHour || hour > plot.range.endHour) return null;
   const width = TIME_LABEL_WIDTH * plot.fontScale;
-  const left = clamp(plot.getX(hour), spacing.md, plot.width - spacing.xs) - width / 2;
+  // The lower bound keeps the label clear of the widest unit, mmHg.
+  const left = clamp(plot.getX(hour), spacing.xl * plot.fontScale, plot.width - spacing.xs) - width / 2;
   return (
     <View aria-hidden style={styles.overlay}>
       <ChartLabel color="text" style={{ top: -LABEL_ROW_HEIGHT * plot.fontScale, left, width }}>

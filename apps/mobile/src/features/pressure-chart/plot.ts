@@ -62,7 +62,7 @@ export function createPlot(options: PlotOptions): Plot {
   const pressureAxis = createPressureAxis(
     findExtremes(sliceVisibleSeries(series, fittedRange)) ?? STANDARD_EXTREMES,
     unit,
-    clamp(height / (PRESSURE_LABEL_HEIGHT * fontScale), 3, MAX_PRESSURE_TICK_COUNT),
+    clamp(height / (PRESSURE_LABEL_HEIGHT * fontScale), 4, MAX_PRESSURE_TICK_COUNT),
   );
   const visibleSeries = sliceVisibleSeries(series, range);
   return {

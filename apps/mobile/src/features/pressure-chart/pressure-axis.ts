@@ -2,11 +2,11 @@ import { getChartRange, type PressureRange } from '@pressure-log/core/outlook';
 import { convertPressure, type PressureUnit } from '@pressure-log/core/pressure';
 import range from 'lodash/range';
 
-/** In the display unit. */
+/** In the display unit. No step exceeds twice the previous one, so a `maxTickCount` of 4 gives at least 2 ticks. */
 const TICK_STEPS: Record<PressureUnit, readonly number[]> = {
-  hPa: [2, 4, 5, 10, 20, 50],
-  mmHg: [2, 3, 5, 10, 20, 50],
-  inHg: [0.1, 0.2, 0.5, 1, 2],
+  hPa: [2, 4, 5, 10, 20, 40],
+  mmHg: [2, 3, 5, 10, 20, 40],
+  inHg: [0.1, 0.2, 0.4, 0.5, 1, 2],
 };
 
 /** A level is a height in the plot, from 0 at the bottom to 1 at the top. */

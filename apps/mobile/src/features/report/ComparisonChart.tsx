@@ -1,9 +1,9 @@
 import { toPercent, type DropDayComparison } from '@pressure-log/core/counts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Bar, CartesianChart } from 'victory-native';
-import { Text, typography, useTheme } from '../../ui';
+import { Text, typography, useFontScale, useTheme } from '../../ui';
 
 const CHART_HEIGHT = 148;
 const BAR_WIDTH = 64;
@@ -19,7 +19,7 @@ const DAY_KINDS = [
 export function ComparisonChart({ comparison }: { comparison: DropDayComparison }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, 2);
+  const fontScale = useFontScale();
   const axisWidth = AXIS_WIDTH * fontScale;
   const tickInset = (typography.caption.lineHeight * fontScale) / 2;
   const bars = DAY_KINDS.map((dayKind, index) => {
@@ -78,7 +78,7 @@ export function ComparisonChart({ comparison }: { comparison: DropDayComparison 
             <Text variant="title" color={color} align="center">
               {t('report.percent', { percent })}
             </Text>
-            <Text variant="footnote" color="secondaryText" align="center">
+            <Text variant="caption" color="secondaryText" align="center">
               {t('report.counts.unwellOn', { unwellCount, dayCount })}
             </Text>
           </View>

@@ -41,6 +41,7 @@ export function CountDaysScreen({ route }: ScreenProps<'CountDays'>): ReactNode 
   return (
     <Screen isScrollable={false}>
       <LegendList
+        tabIndex={0}
         data={rows}
         keyExtractor={(row) => row.day.date}
         renderItem={({ item }) => <DayRow {...item} />}

@@ -9,13 +9,14 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useRootNavigation } from '../../navigation/routes';
 import { useIsPro, useStoredValue, useTier } from '../../services/hooks';
 import { defineFlag } from '../../storage/preferences';
-import { Badge, Card, spacing, Text, Touchable, useReportWriteFailure } from '../../ui';
+import { Badge, Card, spacing, Text, Touchable, useFontScale, useReportWriteFailure } from '../../ui';
 import { useCurrentHour, useIsForecastStale, type Forecast } from '../../weather/forecast';
 import { ChartLegend, ForecastUpdateNote, isLoggedNear, PressureChart, useChartEntries } from '../pressure-chart';
 import { CurrentPressure } from './CurrentPressure';
 
 const PAST_HOUR_COUNT = 10;
 const MIN_CHART_HEIGHT = 88;
+const MIN_NOTES_WIDTH = 120;
 const IS_SHORT_FORECAST_PREFERRED = defineFlag('isShortForecastPreferred');
 
 function ForecastLengthButton({ dayCount }: { dayCount: number }): ReactNode {
@@ -53,6 +54,7 @@ export function ForecastCard({ forecast, rule, location }: ForecastCardProps): R
   const { formatPressure } = useFormatter();
   const hour = useCurrentHour();
   const tier = useTier();
+  const fontScale = useFontScale();
   const isStale = useIsForecastStale(forecast);
   const [isShortPreferred] = useStoredValue(IS_SHORT_FORECAST_PREFERRED);
   const dayCount = (isShortPreferred ? TIER_LIMITS.free : tier).forecastDays;
@@ -79,7 +81,7 @@ export function ForecastCard({ forecast, rule, location }: ForecastCardProps): R
         minHeight={MIN_CHART_HEIGHT}
       />
       <View style={styles.footer}>
-        <View style={styles.notes}>
+        <View style={[styles.notes, { minWidth: MIN_NOTES_WIDTH * fontScale }]}>
           <ChartLegend
             mark={isStale ? 'staleDrop' : 'drop'}
             label={t('graph.legend.drop', { size: formatPressure(rule.thresholdTenths) })}
@@ -94,14 +96,7 @@ export function ForecastCard({ forecast, rule, location }: ForecastCardProps): R
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   notes: { flex: 1, gap: 2, paddingVertical: spacing.xs },
-  lengthButton: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    columnGap: spacing.xs + 2,
-    maxWidth: '50%',
-  },
+  lengthButton: { flexDirection: 'row', alignItems: 'center', columnGap: spacing.xs + 2 },
 });

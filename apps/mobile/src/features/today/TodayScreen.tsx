@@ -83,9 +83,11 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'space-between',
-    gap: spacing.lg,
+    columnGap: spacing.lg,
     minHeight: MIN_TOUCH_TARGET,
     marginBottom: -spacing.sm,
   },

@@ -52,7 +52,7 @@ export const account: Translation<typeof en.account> = {
   },
   email: {
     section: 'メールアドレス',
-    link: 'メールで登録・サインイン',
+    link: '登録・サインイン',
     change: 'メールアドレスを変更',
     anonymousFooter: 'メールアドレスを登録すると、機種変更のときにアカウントを引き継げます。パスワードは不要です。',
     linkedFooter: 'このアドレスでサインインすると、ほかの端末でも同じアカウントを使えます。',

@@ -18,10 +18,10 @@ export const alerts: Translation<typeof en.alerts> = {
     threshold: '6時間で{{threshold}}以上の低下',
   },
   frequency: {
-    week_other: '過去{{days}}日間では、通知は週に約{{count}}日',
-    month_other: '過去{{days}}日間では、通知は月に約{{count}}日',
-    total_other: '過去{{days}}日間では、通知は合計{{count}}日',
-    none: '過去{{days}}日間では、通知なし',
+    week_other: '過去{{days}}日間では週に約{{count}}日通知',
+    month_other: '過去{{days}}日間では月に約{{count}}日通知',
+    total_other: '過去{{days}}日間では合計{{count}}日通知',
+    none: '過去{{days}}日間では通知なし',
   },
   custom: {
     title: '自分でしきい値を決める',
@@ -62,7 +62,7 @@ export const alerts: Translation<typeof en.alerts> = {
     hours_other: '{{count}}時間',
     footer: '{{startTime}}〜{{endTime}}の直前通知は音を鳴らしません。',
   },
-  locations: { title: '地点ごとの通知', subtitle: '地点ごとに通知のオンとオフを切り替えます' },
+  locations: { title: '地点ごとの通知', subtitle: 'オンとオフを切り替えます' },
   card: {
     title: '通知と記録',
     empty: '通知はまだありません。最初の通知のあと、通知があった日の体調と予報の当たり具合がここに表示されます。',

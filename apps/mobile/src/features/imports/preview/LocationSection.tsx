@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocations } from '../../../services/hooks';
-import { Button, Dialog, ListRow, ListSection, TextField } from '../../../ui';
+import { Button, Dialog, DialogList, ListRow, ListSection, TextField } from '../../../ui';
 import { LocationSearchResults } from '../../locations';
 
 export type ImportLocation = Pick<LocationFields, 'name' | 'cell' | 'timeZone'>;
@@ -31,7 +31,7 @@ function LocationDialog({
         onChangeText={setText}
       />
       {text.trim() === '' ? (
-        <ListSection>
+        <DialogList>
           {locations.map((location) => (
             <ListRow
               key={location.id}
@@ -40,7 +40,7 @@ function LocationDialog({
               onPress={() => onSelect(location)}
             />
           ))}
-        </ListSection>
+        </DialogList>
       ) : (
         <LocationSearchResults text={text.trim()} onSelect={onSelect} />
       )}

@@ -1,8 +1,7 @@
 import { MEDICATION_CLASSES, type MedicationClass } from '@pressure-log/core/entries';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, Dialog, ListRow, ListSection, RadioRow } from '../../../ui';
+import { Button, Dialog, DialogList, ListRow, ListSection, RadioRow } from '../../../ui';
 import { usePagination } from './use-pagination';
 
 interface MedicineSectionProps {
@@ -38,7 +37,7 @@ export function MedicineSection({ suggestedClasses, chosenClasses, onChange }: M
       </ListSection>
       {editedName !== null && (
         <Dialog title={editedName} onClose={() => setEditedName(null)}>
-          <View role="radiogroup" aria-label={t('dataImport.medicines.choose')}>
+          <DialogList role="radiogroup">
             {MEDICATION_CLASSES.map((option) => (
               <RadioRow
                 key={option}
@@ -48,7 +47,7 @@ export function MedicineSection({ suggestedClasses, chosenClasses, onChange }: M
                 onSelect={() => selectClass(editedName, option)}
               />
             ))}
-          </View>
+          </DialogList>
           <Button variant="plain" label={t('common.cancel')} onPress={() => setEditedName(null)} />
         </Dialog>
       )}
