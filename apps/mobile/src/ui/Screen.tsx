@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm },
   // With large text and the keyboard open, an unbounded footer would cover the focused field.
-  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '60%', borderTopWidth: StyleSheet.hairlineWidth },
+  footer: { flexGrow: 0, flexShrink: 0, maxHeight: '70%', borderTopWidth: StyleSheet.hairlineWidth },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titleRow: {
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { MAX_FONT_SCALE, MIN_TOUCH_TARGET, radius, spacing, typography, useTheme } from './theme';
 import { useAnnouncement } from './use-announcement';
+import { useFontScale } from './use-font-scale';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   useAnnouncement(message);
@@ -28,6 +29,7 @@ interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, hint, error, style, ...props }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   const borderColor = error === undefined ? colors.outline : colors.danger;
   return (
     <View style={styles.field}>
@@ -40,7 +42,7 @@ export function TextField({ label, hint, error, style, ...props }: TextFieldProp
         {...props}
         style={[
           styles.input,
-          props.multiline && styles.multiline,
+          props.multiline && [styles.multiline, { minHeight: 2 * MIN_TOUCH_TARGET * fontScale }],
           { color: colors.text, backgroundColor: colors.surface, borderColor },
           style,
         ]}
@@ -64,7 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
     fontSize: typography.body.fontSize,
   },
-  multiline: { minHeight: 2 * MIN_TOUCH_TARGET, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   error: { flexDirection: 'row', gap: spacing.xs },
   errorText: { flex: 1 },
 });
