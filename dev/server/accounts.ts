@@ -1,5 +1,5 @@
 import { createEntryFields, entryFieldsSchema } from '@pressure-log/core/entries';
-import { snapToGrid } from '@pressure-log/core/pressure';
+import { coordinatesSchema, snapToGrid } from '@pressure-log/core/pressure';
 import { idSchema, instantSchema } from '@pressure-log/core/schema';
 import { MAX_SYNC_RECORD_COUNT, type SyncRecord } from '@pressure-log/core/sync';
 import { desc, eq } from 'drizzle-orm';
@@ -25,8 +25,7 @@ const seedEntrySchema = entryFieldsSchema
     createdAt: boundedInstantSchema.optional(),
     timeZone: entryFieldsSchema.shape.timeZone,
     face: entryFieldsSchema.shape.face,
-    lat: z.number().min(-90).max(90),
-    lon: z.number().min(-180).max(180),
+    ...coordinatesSchema.shape,
   });
 
 function createEntryRecord({ lat, lon, ...seed }: z.infer<typeof seedEntrySchema>): SyncRecord {

@@ -1,4 +1,4 @@
-import { snapToGrid, toPressureTenths, type PressureSeries } from '@pressure-log/core/pressure';
+import { coordinatesSchema, snapToGrid, toPressureTenths, type PressureSeries } from '@pressure-log/core/pressure';
 import { HOURS_PER_DAY, toEpochHour } from '@pressure-log/core/time';
 import { z } from 'zod';
 import type { AdapterContext } from '../../apps/server/src/feature';
@@ -16,9 +16,7 @@ const hourSchema = z.iso
   .or(z.iso.datetime({ offset: true, precision: -1 }))
   .transform((time) => toEpochHour(Date.parse(/(Z|[+-]\d\d:\d\d)$/.test(time) ? time : `${time}Z`)));
 
-const replacementSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+const replacementSchema = coordinatesSchema.extend({
   hourly: z
     .object({ time: z.array(hourSchema), surface_pressure: z.array(z.number().nullable()) })
     .refine(({ time, surface_pressure }) => time.length === surface_pressure.length, 'Expected arrays of equal length'),

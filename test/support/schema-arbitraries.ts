@@ -30,8 +30,6 @@ const edgeCaseValue = fc.oneof(
 const STRINGS_BY_NAME = {
   timeZone: fc.constantFrom('UTC', 'Asia/Tokyo', 'Pacific/Kiritimati', 'america/st_johns'),
   email: fc.emailAddress(),
-  lat: fc.integer({ min: -90, max: 90 }).map(String),
-  lon: fc.integer({ min: -180, max: 180 }).map(String),
 };
 
 function createStringArbitrary(schema, name) {

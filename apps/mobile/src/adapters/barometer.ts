@@ -1,10 +1,8 @@
-import { toPressureTenths } from '@pressure-log/core/pressure';
+import { MAX_PLAUSIBLE_HECTOPASCALS, MIN_PLAUSIBLE_HECTOPASCALS, toPressureTenths } from '@pressure-log/core/pressure';
 import type { Barometer } from '../interfaces/barometer';
 import type { Spec } from './specs/NativeBarometer';
 
 const SAMPLE_TIMEOUT_MS = 5000;
-const MIN_PLAUSIBLE_HECTOPASCALS = 200;
-const MAX_PLAUSIBLE_HECTOPASCALS = 1200;
 
 export function createBarometer(nativeModule: Spec): Barometer {
   return {

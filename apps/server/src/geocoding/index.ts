@@ -5,6 +5,7 @@ import {
 } from '@pressure-log/core/geocoding';
 import { snapToGrid } from '@pressure-log/core/pressure';
 import { LANGUAGES } from '@pressure-log/core/settings';
+import { coordinatesQuerySchema } from '@pressure-log/core/weather';
 import { z } from 'zod';
 import type { FeatureContext, ServerFeature } from '../feature';
 import { buildCellIndex, findCellCity, type CellIndex } from './cell-index';
@@ -15,10 +16,6 @@ import { searchJapaneseAddress } from './japanese-address';
 import { buildSearchIndex, searchCities, type SearchIndex } from './search-index';
 
 const languageSchema = z.enum(LANGUAGES).default('en');
-
-function createDegreesSchema(maxDegrees: number): z.ZodType<number, string> {
-  return z.string().trim().min(1).pipe(z.coerce.number<string>().min(-maxDegrees).max(maxDegrees));
-}
 
 const searchSchema = {
   summary: 'Finds cities by the start of their name in any language',
@@ -32,7 +29,7 @@ const searchSchema = {
 
 const reverseSchema = {
   summary: 'Names the grid cell that contains a position',
-  querystring: z.object({ lat: createDegreesSchema(90), lon: createDegreesSchema(180), language: languageSchema }),
+  querystring: coordinatesQuerySchema.extend({ language: languageSchema }),
   response: { 200: cellNameResponseSchema },
 };
 

@@ -1,7 +1,6 @@
-import { CURRENT_LOCATION_ID } from '@pressure-log/core/locations';
-import { SETTINGS_ID } from '@pressure-log/core/settings';
 import {
   areRecordsEqual,
+  hasReservedIdConflict,
   MAX_ENTRIES_PER_ACCOUNT,
   mergeRecords,
   type SyncRecord,
@@ -22,11 +21,6 @@ export const RECORD_LIMITS: RecordCounts = {
   tombstone: 10 * MAX_ENTRIES_PER_ACCOUNT,
 };
 
-const TYPES_BY_RESERVED_ID: Record<string, SyncRecord['type']> = {
-  [CURRENT_LOCATION_ID]: 'location',
-  [SETTINGS_ID]: 'settings',
-};
-
 interface StoreResult {
   /** The stored state of each accepted record, changed or not, in version order. */
   acceptedRecords: VersionedRecord[];
@@ -35,7 +29,7 @@ interface StoreResult {
 }
 
 function hasTypeConflict(record: SyncRecord, stored: SyncRecord | undefined): boolean {
-  if ((TYPES_BY_RESERVED_ID[record.id] ?? record.type) !== record.type) return true;
+  if (hasReservedIdConflict(record)) return true;
   return (
     stored !== undefined && stored.type !== record.type && stored.type !== 'tombstone' && record.type !== 'tombstone'
   );

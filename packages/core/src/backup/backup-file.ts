@@ -3,24 +3,15 @@ import { z } from 'zod';
 import { barometerReadingSchema } from '../entries';
 import { periodSchema } from '../periods';
 import { instantSchema } from '../schema';
-import { syncRecordSchema, type LiveRecord } from '../sync';
-import { CURRENT_LOCATION_ID } from '../locations';
-import { SETTINGS_ID } from '../settings';
+import { hasReservedIdConflict, syncRecordSchema, type LiveRecord } from '../sync';
 
 const FORMAT_NAME = 'pressure-log-backup';
 const FORMAT_VERSION = 1;
-const RESERVED_ID_TYPES = new Map([
-  [SETTINGS_ID, 'settings'],
-  [CURRENT_LOCATION_ID, 'location'],
-]);
 
 const envelopeSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
 
 const liveRecordSchema = syncRecordSchema
-  .refine(
-    ({ id, type }) => (RESERVED_ID_TYPES.get(id) ?? type) === type,
-    'Expected the type that the ID is reserved for',
-  )
+  .refine((record) => !hasReservedIdConflict(record), 'Expected the type that the ID is reserved for')
   .refine((record): record is LiveRecord => record.type !== 'tombstone', 'Expected no tombstone');
 
 const backupSchema = z.object({

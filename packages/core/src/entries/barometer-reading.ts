@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pressureTenthsSchema } from '../pressure';
 import { idSchema, instantSchema } from '../schema';
 import { HOUR_MS } from '../time';
 import type { EntryFields } from './entry';
@@ -6,7 +7,7 @@ import type { EntryFields } from './entry';
 /** Not a field of the entry, so that it cannot reach a sync request or an export request. */
 export const barometerReadingSchema = z.strictObject({
   entryId: idSchema,
-  tenths: z.int().min(2000).max(12_000),
+  tenths: pressureTenthsSchema,
   takenAt: instantSchema,
 });
 export type BarometerReading = z.infer<typeof barometerReadingSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { gridCellSchema } from '../pressure';
+import { gridCellSchema, pressureTenthsSchema } from '../pressure';
 import { createTextSchema, idSchema, instantSchema, timeZoneSchema } from '../schema';
 
 export const MAX_NOTE_CODE_POINTS = 500;
@@ -84,7 +84,7 @@ export const entryFieldsSchema = z.strictObject({
   tags: z.array(z.enum(TAGS)).max(TAGS.length),
   impact: z.literal(IMPACT_LEVELS).nullable(),
   /** Read it with `getEntryPressureTenths`, which ignores a value for another cell or hour. */
-  pressure: z.strictObject({ tenths: z.int().min(2000).max(12_000), cell: gridCellSchema, hour: z.int32() }).nullable(),
+  pressure: z.strictObject({ tenths: pressureTenthsSchema, cell: gridCellSchema, hour: z.int32() }).nullable(),
   source: z.enum(['phone', 'watch', 'import']),
   /** `batchId` identifies the import for Undo; `fingerprint` identifies the source row for deduplication. */
   importOrigin: z.strictObject({ batchId: idSchema, fingerprint: createTextSchema(100) }).nullable(),

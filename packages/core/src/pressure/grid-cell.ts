@@ -2,10 +2,8 @@ import { z } from 'zod';
 
 export const GRID_STEP_DEGREES = 0.25;
 
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}
+export const coordinatesSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
+export type Coordinates = z.infer<typeof coordinatesSchema>;
 
 /** `multipleOf` describes the rule in JSON Schema, but accepts values within a rounding error, such as 1e-300. */
 function restrictToGrid(schema: z.ZodNumber): z.ZodNumber {

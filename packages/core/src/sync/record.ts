@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { entryFieldsSchema } from '../entries';
-import { locationFieldsSchema } from '../locations';
+import { CURRENT_LOCATION_ID, locationFieldsSchema } from '../locations';
 import { idSchema, instantSchema } from '../schema';
 import { SETTINGS_ID, settingsSchema } from '../settings';
 
@@ -39,3 +39,13 @@ export const syncRecordSchema = z.discriminatedUnion('type', [
 
 export type SyncRecord = z.infer<typeof syncRecordSchema>;
 export type LiveRecord = Exclude<SyncRecord, { type: 'tombstone' }>;
+
+const TYPES_BY_RESERVED_ID: Record<string, SyncRecord['type']> = {
+  [CURRENT_LOCATION_ID]: 'location',
+  [SETTINGS_ID]: 'settings',
+};
+
+/** Returns whether `id` is reserved for a record of another type. */
+export function hasReservedIdConflict({ id, type }: SyncRecord): boolean {
+  return (TYPES_BY_RESERVED_ID[id] ?? type) !== type;
+}

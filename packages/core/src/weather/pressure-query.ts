@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { coordinatesSchema } from '../pressure';
 import { localDateSchema } from '../schema';
 import { DAY_MS, HOURS_PER_DAY, toEpochDay, type HourRange } from '../time';
 
@@ -12,10 +13,13 @@ function createNumericParameter(schema: z.ZodNumber): z.ZodType<number> {
   return z.preprocess((value) => (typeof value === 'string' && value.trim() !== '' ? Number(value) : value), schema);
 }
 
-export const pressureQuerySchema = z
-  .object({
-    lat: createNumericParameter(z.number().min(-90).max(90)),
-    lon: createNumericParameter(z.number().min(-180).max(180)),
+export const coordinatesQuerySchema = z.object({
+  lat: createNumericParameter(coordinatesSchema.shape.lat),
+  lon: createNumericParameter(coordinatesSchema.shape.lon),
+});
+
+export const pressureQuerySchema = coordinatesQuerySchema
+  .extend({
     pastDays: createNumericParameter(z.int().min(0).max(MAX_PRESSURE_RANGE_DAYS))
       .optional()
       .describe('UTC days before today; 0 by default'),

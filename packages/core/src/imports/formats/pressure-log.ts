@@ -1,6 +1,6 @@
 import { entryFieldsSchema, SYMPTOMS, TAGS, type EntryFields, type EntryTime } from '../../entries';
 import { CSV_COLUMNS, parseCsvDoses, parseCsvText, type CsvColumn } from '../../exports';
-import { snapToGrid, toPressureTenths } from '../../pressure';
+import { MAX_PLAUSIBLE_HECTOPASCALS, MIN_PLAUSIBLE_HECTOPASCALS, snapToGrid, toPressureTenths } from '../../pressure';
 import { idSchema, removeUnstorableCharacters } from '../../schema';
 import { LANGUAGES } from '../../settings';
 import { MINUTE_MS, toEpochHour, type LocalDateTime } from '../../time';
@@ -65,7 +65,9 @@ function parseCellAndPressure(readColumn: ReadColumn, loggedFor: number): Partia
   // After an edit of the time the exported pressure is that of another hour, so it is looked up again.
   if (readColumn('pressure_hpa') === '' || Date.parse(readColumn('logged_for')) !== loggedFor) return { cell };
   const ungroupedText = readColumn('pressure_hpa').replace(/^1[,.\s](?=\d{3})/, '1');
-  const tenths = toPressureTenths(parseBoundedNumber(ungroupedText, 200, 1200, 'value'));
+  const tenths = toPressureTenths(
+    parseBoundedNumber(ungroupedText, MIN_PLAUSIBLE_HECTOPASCALS, MAX_PLAUSIBLE_HECTOPASCALS, 'value'),
+  );
   return { cell, pressure: { tenths, cell, hour: toEpochHour(loggedFor) } };
 }
 
