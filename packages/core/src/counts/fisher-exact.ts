@@ -3,7 +3,8 @@ export interface DayCount {
   dayCount: number;
 }
 
-export type Verdict = 'higher' | 'lower' | 'notClearlyDifferent';
+export const VERDICTS = ['higher', 'lower', 'notClearlyDifferent'] as const;
+export type Verdict = (typeof VERDICTS)[number];
 
 const SIGNIFICANCE_LEVEL = 0.05;
 const PROBABILITY_TOLERANCE = 1e-7;

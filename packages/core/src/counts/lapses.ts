@@ -1,6 +1,6 @@
 import { getEntryEpochDay, type EntryTime } from '../entries';
 import { toEpochDay } from '../time';
-import type { WindowDay } from './count-days';
+import { COUNT_WINDOW_DAYS, type WindowDay } from './count-days';
 
 export const YEARLY_WINDOW_DAYS = 365;
 export const MIN_LAPSE_DAYS = 14;
@@ -33,4 +33,13 @@ export function excludeLapses<T extends Pick<WindowDay, 'date' | 'isLogged'>>(
     previousLoggedIndex = index;
   }
   return keptDays;
+}
+
+/** Excludes lapses only from a window that is longer than `COUNT_WINDOW_DAYS`. */
+export function selectCountedDays<T extends WindowDay>(
+  days: T[],
+  entries: readonly EntryTime[],
+  windowDayCount: number,
+): T[] {
+  return windowDayCount > COUNT_WINDOW_DAYS ? excludeLapses(days, entries) : days;
 }

@@ -2,8 +2,8 @@ import {
   classifyDays,
   compareDropDays,
   COUNT_WINDOW_DAYS,
-  excludeLapses,
   listWindowDays,
+  selectCountedDays,
   YEARLY_WINDOW_DAYS,
   type WindowDay,
 } from '../counts';
@@ -55,7 +55,7 @@ export function createPdfContent({
   const days = classifiedDays.filter(({ date }) => date >= period.startDate);
   const cellKeys = days.map(({ cell }) => cell && getCellKey(cell));
   const pastDays = classifiedDays.filter(({ date }) => date < today);
-  const countedDays = pastDays.length > COUNT_WINDOW_DAYS ? excludeLapses(pastDays, entries) : pastDays;
+  const countedDays = selectCountedDays(pastDays, entries, pastDays.length);
   return {
     period,
     entries: selectExportEntries(entries, period).map(toPdfEntry),

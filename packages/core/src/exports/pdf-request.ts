@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { VERDICTS } from '../counts';
 import { entryFieldsSchema } from '../entries';
 import { PRESSURE_UNITS } from '../pressure';
 import { localDateSchema } from '../schema';
@@ -47,7 +48,7 @@ export const pdfRequestSchema = z.strictObject({
       loggedDayCount: countSchema,
       undeterminedDayCount: countSchema,
       lapseDayCount: countSchema,
-      result: z.object({ pValue: z.number(), verdict: z.enum(['higher', 'lower', 'notClearlyDifferent']) }).nullable(),
+      result: z.object({ pValue: z.number(), verdict: z.enum(VERDICTS) }).nullable(),
     })
     .nullable()
     .describe('Null if the pressure history could not be downloaded'),

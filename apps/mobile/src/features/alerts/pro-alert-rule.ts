@@ -10,6 +10,7 @@ import {
   COUNT_WINDOW_DAYS,
   listRequiredSeries,
   listWindowDays,
+  VERDICTS,
 } from '@pressure-log/core/counts';
 import { getCellKey, type AlertRule, type PressureSeries } from '@pressure-log/core/pressure';
 import { settingsSchema } from '@pressure-log/core/settings';
@@ -32,7 +33,7 @@ export const PRO_ALERT_STATE: StoredValue<ProAlertChoices & { ownedRule: AlertRu
   key: 'proAlertState',
   schema: z.object({
     isOwnLogsModeOn: z.boolean(),
-    verdict: z.enum(['higher', 'lower', 'notClearlyDifferent']).nullable(),
+    verdict: z.enum(VERDICTS).nullable(),
     customThresholdTenths: ruleSchema.unwrap().shape.thresholdTenths.nullable(),
     ownedRule: ruleSchema,
   }),

@@ -1,7 +1,6 @@
 import {
   compareDropDays,
-  excludeLapses,
-  YEARLY_WINDOW_DAYS,
+  selectCountedDays,
   type ClassifiedDay,
   type DropDayComparison,
 } from '@pressure-log/core/counts';
@@ -25,7 +24,7 @@ export function useCounts(maxDayCount: number): Counts {
   const entries = useEntries();
   const { status, days: windowDays } = useClassifiedDays(maxDayCount);
   return useMemo(() => {
-    const countedDays = maxDayCount === YEARLY_WINDOW_DAYS ? excludeLapses(windowDays, entries) : windowDays;
+    const countedDays = selectCountedDays(windowDays, entries, maxDayCount);
     const comparison = compareDropDays(countedDays, entries.length);
     const result = status === 'ready' ? comparison.result : null;
     return { maxDayCount, status, windowDays, countedDays, comparison: { ...comparison, result } };
