@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../settings';
 
+/** An anonymous user is asked to link an email address from this number of entries. */
+export const EMAIL_PROMPT_ENTRY_COUNT = 10;
 export const EMAIL_CODE_DIGIT_COUNT = 8;
 export const EMAIL_CODE_LIFETIME_MINUTES = 10;
 const MAX_EMAIL_LENGTH = 254;

@@ -1,5 +1,5 @@
 import type { Dose, EntryFields, MedicationClass } from '../entries';
-import { MEDICATION_GROUP_BY_CLASS } from '../medication';
+import { isAcuteDose } from '../medication';
 import { findMedicineClass, foldMedicineName, searchMedicines, type Medicine } from './medicine-names';
 
 const MAX_SHORTCUT_COUNT = 6;
@@ -30,9 +30,7 @@ export function listOwnMedicines(entries: readonly Pick<EntryFields, 'doses'>[])
  * preventives and supplements are always more recent and would displace them.
  */
 export function listMedicineShortcuts(ownMedicines: readonly Dose[]): Dose[] {
-  const acuteMedicines = ownMedicines
-    .filter((dose) => MEDICATION_GROUP_BY_CLASS[dose.class] !== 'other')
-    .slice(0, RESERVED_ACUTE_SHORTCUT_COUNT);
+  const acuteMedicines = ownMedicines.filter(isAcuteDose).slice(0, RESERVED_ACUTE_SHORTCUT_COUNT);
   return [...new Set([...acuteMedicines, ...ownMedicines])].slice(0, MAX_SHORTCUT_COUNT);
 }
 

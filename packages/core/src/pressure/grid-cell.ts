@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 export const GRID_STEP_DEGREES = 0.25;
+/** About 100 km: a commute stays within one weather system. */
+const MAX_NEARBY_DEGREES = 1;
 
 export const coordinatesSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
@@ -36,4 +38,12 @@ export function getCellKey({ lat, lon }: GridCell): string {
 
 export function isSameCell(first: GridCell, second: GridCell): boolean {
   return first.lat === second.lat && first.lon === second.lon;
+}
+
+export function isNearbyCell(first: GridCell, second: GridCell): boolean {
+  const lonDifference = Math.abs(first.lon - second.lon);
+  return (
+    Math.abs(first.lat - second.lat) <= MAX_NEARBY_DEGREES &&
+    Math.min(lonDifference, 360 - lonDifference) <= MAX_NEARBY_DEGREES
+  );
 }

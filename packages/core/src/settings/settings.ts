@@ -15,6 +15,7 @@ export const SENSITIVITY_THRESHOLD_TENTHS: Record<Sensitivity, number> = { low: 
 
 export const MIN_CUSTOM_THRESHOLD_TENTHS = 20;
 export const MAX_CUSTOM_THRESHOLD_TENTHS = 100;
+export const CUSTOM_THRESHOLD_STEP_TENTHS = 5;
 export const HEADS_UP_HOURS = [1, 2, 3, 6] as const;
 
 /** The settings that sync, with or without consent. They must therefore never hold health data. */

@@ -12,7 +12,7 @@ import {
   type Symptom,
   type Tag,
 } from '../entries';
-import { MEDICATION_GROUP_BY_CLASS, type MedicationGroup } from '../medication';
+import { isAcuteDose, MEDICATION_GROUP_BY_CLASS, type MedicationGroup } from '../medication';
 import { foldMedicineName } from '../medicines';
 import { fromEpochDay, toEpochDay, type DateRange, type LocalDate } from '../time';
 
@@ -115,7 +115,7 @@ function mergeDayEntries(date: LocalDate, entries: readonly SummaryEntry[]): Log
     worstFace: Math.min(...entries.map((entry) => entry.face)) as Face,
     isUnwell: entries.some(isUnwell),
     hasHeadache: symptoms.includes('headache'),
-    hasAcuteMedication: doses.some((dose) => MEDICATION_GROUP_BY_CLASS[dose.class] !== 'other'),
+    hasAcuteMedication: doses.some(isAcuteDose),
     impact: impacts.length === 0 ? null : (Math.max(...impacts) as ImpactLevel),
     symptoms,
     tags: entries.flatMap((entry) => entry.tags),

@@ -1,3 +1,4 @@
+import { EMAIL_PROMPT_ENTRY_COUNT } from '@pressure-log/core/accounts';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { useEntries, useStoredValue } from '../../services/hooks';
 import { defineFlag } from '../../storage/preferences';
 import { Button, Card, spacing, Text, useReportWriteFailure } from '../../ui';
 
-const MIN_ENTRY_COUNT = 10;
 const IS_CARD_DISMISSED = defineFlag('isKeepLogsSafeCardDismissed');
 
 export function KeepLogsSafeCard(): ReactNode {
@@ -21,7 +21,7 @@ export function KeepLogsSafeCard(): ReactNode {
   const consentGiven = useStore(session.state, (state) => state.consentGiven);
   const entryCount = useEntries().length;
   const [isDismissed, setIsDismissed] = useStoredValue(IS_CARD_DISMISSED);
-  if (isDismissed || isLinked || entryCount < MIN_ENTRY_COUNT) return null;
+  if (isDismissed || isLinked || entryCount < EMAIL_PROMPT_ENTRY_COUNT) return null;
   return (
     <Card testID="keep-logs-safe" icon={ShieldCheck} title={t('account.keepSafe.title')}>
       <Text color="secondaryText">

@@ -1,5 +1,6 @@
 import { DROP_DAY_THRESHOLD_TENTHS } from '@pressure-log/core/pressure';
 import {
+  CUSTOM_THRESHOLD_STEP_TENTHS,
   MAX_CUSTOM_THRESHOLD_TENTHS,
   MIN_CUSTOM_THRESHOLD_TENTHS,
   SENSITIVITY_THRESHOLD_TENTHS,
@@ -17,8 +18,6 @@ import { Badge, IconButton, ListRow, ListSection, spacing, SwitchRow, Text, useR
 import { PRO_ALERT_STATE, saveProAlertChoices } from './pro-alert-rule';
 import { useFrequencyText } from './use-frequency-text';
 
-const THRESHOLD_STEP_TENTHS = 5;
-
 function ThresholdStepper({ tenths, onChange }: { tenths: number; onChange: (tenths: number) => void }): ReactNode {
   const { t } = useTranslation();
   const { formatPressure } = useFormatter();
@@ -29,7 +28,7 @@ function ThresholdStepper({ tenths, onChange }: { tenths: number; onChange: (ten
         icon={Minus}
         label={t('alerts.custom.decrease')}
         disabled={tenths <= MIN_CUSTOM_THRESHOLD_TENTHS}
-        onPress={() => onChange(tenths - THRESHOLD_STEP_TENTHS)}
+        onPress={() => onChange(tenths - CUSTOM_THRESHOLD_STEP_TENTHS)}
       />
       <View accessible aria-live="polite" style={styles.stepperValue}>
         <Text variant="title" align="center" testID="custom-threshold">
@@ -43,7 +42,7 @@ function ThresholdStepper({ tenths, onChange }: { tenths: number; onChange: (ten
         icon={Plus}
         label={t('alerts.custom.increase')}
         disabled={tenths >= MAX_CUSTOM_THRESHOLD_TENTHS}
-        onPress={() => onChange(tenths + THRESHOLD_STEP_TENTHS)}
+        onPress={() => onChange(tenths + CUSTOM_THRESHOLD_STEP_TENTHS)}
       />
     </View>
   );

@@ -1,10 +1,7 @@
 import type { Entry } from '@pressure-log/core/entries';
-import { getPressureTenths, type GridCell, type PressureSeries } from '@pressure-log/core/pressure';
+import { getPressureTenths, isNearbyCell, type GridCell, type PressureSeries } from '@pressure-log/core/pressure';
 import findLast from 'lodash/findLast';
 import min from 'lodash/min';
-
-/** About 100 km: a commute stays within one weather system. */
-const MAX_NEARBY_DEGREES = 1;
 
 /** More faces would hide the line, so a chart with more entries draws dots. */
 export const MAX_FACE_MARKER_COUNT = 24;
@@ -24,12 +21,7 @@ export interface Marker extends Point {
 
 /** An entry from far away was logged under other weather, so it must not be drawn on the line of `cell`. */
 export function isLoggedNear(entry: Pick<Entry, 'cell'>, cell: GridCell): boolean {
-  if (entry.cell === null) return true;
-  const lonDifference = Math.abs(entry.cell.lon - cell.lon);
-  return (
-    Math.abs(entry.cell.lat - cell.lat) <= MAX_NEARBY_DEGREES &&
-    Math.min(lonDifference, 360 - lonDifference) <= MAX_NEARBY_DEGREES
-  );
+  return entry.cell === null || isNearbyCell(entry.cell, cell);
 }
 
 /** Returns the value of the drawn line at a fractional epoch hour, or null inside a gap. */
