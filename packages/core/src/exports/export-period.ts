@@ -3,12 +3,15 @@ import { fromEpochDay, toEpochDay, type DateRange, type LocalDate } from '../tim
 
 const EARLIEST_DATE = fromEpochDay(0);
 
-export interface PeriodError {
+export interface ExportPeriodError {
   field: keyof DateRange;
   reason: 'tooEarly' | 'inFuture' | 'reversed';
 }
 
-export function findPeriodError({ startDate, endDate }: DateRange, latestDate: LocalDate): PeriodError | null {
+export function findExportPeriodError(
+  { startDate, endDate }: DateRange,
+  latestDate: LocalDate,
+): ExportPeriodError | null {
   if (startDate < EARLIEST_DATE) return { field: 'startDate', reason: 'tooEarly' };
   if (endDate > latestDate) return { field: 'endDate', reason: 'inFuture' };
   return startDate > endDate ? { field: 'startDate', reason: 'reversed' } : null;

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createEntryFields } from '../entries';
 import { getCellKey } from '../pressure';
 import { addDays, toEpochHour } from '../time';
-import { findPeriodError, getWholeDiaryPeriod } from './export-period';
+import { findExportPeriodError, getWholeDiaryPeriod } from './export-period';
 import { createPdfContent } from './pdf-content';
 
 const TOKYO = { lat: 35.75, lon: 139.75 };
@@ -112,6 +112,6 @@ describe('export periods', () => {
     [today, '2027-01-14', 'inFuture'],
     [today, '2027-01-12', 'reversed'],
   ])('validates %s to %s as %s', (startDate, endDate, expected) => {
-    expect(findPeriodError({ startDate, endDate }, today)?.reason).toBe(expected);
+    expect(findExportPeriodError({ startDate, endDate }, today)?.reason).toBe(expected);
   });
 });

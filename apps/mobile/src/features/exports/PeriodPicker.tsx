@@ -1,4 +1,4 @@
-import type { PeriodError } from '@pressure-log/core/exports';
+import type { ExportPeriodError } from '@pressure-log/core/exports';
 import type { DateRange } from '@pressure-log/core/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { PERIOD_PRESETS, type PeriodSelection } from './use-export-period';
 interface PeriodPickerProps {
   selection: PeriodSelection;
   period: DateRange;
-  error: PeriodError | null;
+  error: ExportPeriodError | null;
   onChange: (selection: PeriodSelection) => void;
 }
 

@@ -1,5 +1,5 @@
 import { filterEntriesByDate } from '@pressure-log/core/entries';
-import { findPeriodError, getWholeDiaryPeriod, type PeriodError } from '@pressure-log/core/exports';
+import { findExportPeriodError, getWholeDiaryPeriod, type ExportPeriodError } from '@pressure-log/core/exports';
 import { addDays, type DateRange } from '@pressure-log/core/time';
 import { useMemo } from 'react';
 import { useEntries, useToday } from '../../services/hooks';
@@ -11,7 +11,7 @@ const PRESET_DAY_COUNTS = { month: 30, quarter: 90, year: 365 };
 
 export function useExportPeriod(selection: PeriodSelection): {
   period: DateRange;
-  error: PeriodError | null;
+  error: ExportPeriodError | null;
   entryCount: number;
 } {
   const entries = useEntries();
@@ -24,7 +24,7 @@ export function useExportPeriod(selection: PeriodSelection): {
       return { startDate: addDays(today, 1 - PRESET_DAY_COUNTS[selection]), endDate: wholePeriod.endDate };
     }
     const period = resolvePeriod();
-    const error = findPeriodError(period, wholePeriod.endDate);
+    const error = findExportPeriodError(period, wholePeriod.endDate);
     return { period, error, entryCount: filterEntriesByDate(entries, period).length };
   }, [entries, selection, today]);
 }
