@@ -33,7 +33,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const features = [
     createMonitoringFeature(context),
     createSyncFeature(context),
-    createGeocodingFeature(context),
+    createGeocodingFeature(),
     createBillingFeature(context),
     createWeatherFeature(context),
     createPushFeature(context),

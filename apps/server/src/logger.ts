@@ -6,16 +6,12 @@ export type { Logger };
 const MAX_CAUSE_DEPTH = 4;
 const STACK_FRAME_PATTERN = /(?<=^ {4}at ).+:\d+:\d+\)?$/gm;
 
-/** An error whose message holds no user data. The logger omits the message of every other error. */
-export class LoggableError extends Error {}
-
 /** An allowlist, because the messages and properties of library errors quote query parameters, URLs and addresses. */
 function serializeError(error: unknown, depth = 0): object | undefined {
   if (!(error instanceof Error) || depth > MAX_CAUSE_DEPTH) return undefined;
   const { code, constraint, responseCode, stack = '', message } = error as Error & Record<string, unknown>;
   return {
     type: error.constructor.name,
-    message: error instanceof LoggableError ? message : undefined,
     code,
     constraint,
     responseCode,

@@ -43,7 +43,7 @@ export function createAlertsFeature(context: AlertsContext): ServerFeature {
         method: 'GET',
         url: '/alerts',
         onRequest: context.authenticateRequest,
-        schema: { summary: 'Lists the alerts of the last 90 days', response: { 200: alertHistorySchema } },
+        schema: { summary: 'List the alerts of the last 90 days', response: { 200: alertHistorySchema } },
         handler: (request) => queryAlertHistory(context, request.accountId),
       });
     },

@@ -7,7 +7,7 @@ import { snapToGrid } from '@pressure-log/core/pressure';
 import { LANGUAGES } from '@pressure-log/core/settings';
 import { coordinatesQuerySchema } from '@pressure-log/core/weather';
 import { z } from 'zod';
-import type { FeatureContext, ServerFeature } from '../feature';
+import type { ServerFeature } from '../feature';
 import { buildCellIndex, findCellCity, type CellIndex } from './cell-index';
 import { loadCities, type City } from './cities';
 import { resolveCityTimeZone } from './city-time-zone';
@@ -18,7 +18,7 @@ import { buildSearchIndex, searchCities, type SearchIndex } from './search-index
 const languageSchema = z.enum(LANGUAGES).default('en');
 
 const searchSchema = {
-  summary: 'Finds cities by the start of their name in any language',
+  summary: 'Find cities by the start of their name in any language',
   querystring: z.object({
     query: z.string().trim().min(1).max(MAX_SEARCH_QUERY_LENGTH),
     language: languageSchema,
@@ -28,13 +28,13 @@ const searchSchema = {
 };
 
 const reverseSchema = {
-  summary: 'Names the grid cell that contains a position',
+  summary: 'Name the grid cell that contains a position',
   querystring: coordinatesQuerySchema.extend({ language: languageSchema }),
   response: { 200: cellNameResponseSchema },
 };
 
 /** The table and each index are built by the first request that needs them. */
-export function createGeocodingFeature(_context: FeatureContext): ServerFeature {
+export function createGeocodingFeature(): ServerFeature {
   let cities: Promise<City[]> | undefined;
   let searchIndex: Promise<SearchIndex> | undefined;
   let cellIndex: Promise<CellIndex> | undefined;

@@ -5,36 +5,18 @@ import {
   syncRequestSchema,
   syncResponseSchema,
 } from '@pressure-log/core/sync';
-import { lockAccount } from '../accounts';
-import type { AccountMergeHandler, FeatureContext, ServerFeature } from '../feature';
+import type { FeatureContext, ServerFeature } from '../feature';
 import { HttpError } from '../http/errors';
 import { exchangeRecords } from './exchange-records';
-import { listChangedRecords } from './record-tables';
-import { storeRecords } from './store-records';
+import { moveRecords } from './move-records';
 
-export { storeRecords };
+export { storeRecords } from './store-records';
 
 const SYNC_TIMEOUT_MS = 40_000;
 
-const mergeAccounts: AccountMergeHandler = async (transaction, { mergedAccountId, survivingAccountId }) => {
-  const { syncVersion: maxVersion } = await lockAccount(transaction, mergedAccountId);
-  for (let afterVersion = 0; afterVersion < maxVersion;) {
-    const page = await listChangedRecords(transaction, mergedAccountId, {
-      afterVersion,
-      maxVersion,
-      limit: MAX_SYNC_RECORD_COUNT,
-    });
-    // The merged account's phone uploads those of its tombstones that apply to the surviving account.
-    const records = page.flatMap(({ record }) => (record.type === 'tombstone' ? [] : record));
-    // No limit applies: the server may hold the only copy of a record.
-    await storeRecords(transaction, await lockAccount(transaction, survivingAccountId), records, {});
-    afterVersion = page.at(-1)?.version ?? maxVersion;
-  }
-};
-
 export function createSyncFeature(context: FeatureContext): ServerFeature {
   return {
-    mergeAccounts,
+    mergeAccounts: moveRecords,
     registerRoutes(app) {
       app.route({
         method: 'POST',

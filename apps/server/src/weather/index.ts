@@ -36,6 +36,6 @@ export function createWeatherFeature(context: FeatureContext & WeatherDependenci
   });
   return {
     registerRoutes: (app) => registerWeatherRoutes(app, context),
-    recurringTasks: [{ name: 'ingest_weather', cronPattern: '*/15 * * * *', runsAtStartup: true, run: ingestWeather }],
+    recurringTasks: [{ name: 'ingest-weather', cronPattern: '*/15 * * * *', runsAtStartup: true, run: ingestWeather }],
   };
 }

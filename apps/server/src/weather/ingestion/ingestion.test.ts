@@ -82,7 +82,7 @@ it('answers 503 with Retry-After before the first run, and ingests at startup an
     body: { code: 'forecast_not_ready' },
   });
   expect(server.recurringTasks).toContainEqual(
-    expect.objectContaining({ name: 'ingest_weather', cronPattern: '*/15 * * * *', runsAtStartup: true }),
+    expect.objectContaining({ name: 'ingest-weather', cronPattern: '*/15 * * * *', runsAtStartup: true }),
   );
 });
 
