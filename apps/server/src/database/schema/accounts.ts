@@ -1,6 +1,17 @@
 import type { SyncRecord } from '@pressure-log/core/sync';
-import { isNull } from 'drizzle-orm';
-import { bigint, boolean, index, jsonb, pgTable, smallint, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { isNull, type NotNull } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  index,
+  jsonb,
+  pgTable,
+  smallint,
+  text,
+  timestamp,
+  uuid,
+  type PgUUIDBuilderInitial,
+} from 'drizzle-orm/pg-core';
 
 export const accounts = pgTable(
   'accounts',
@@ -22,14 +33,19 @@ export const accounts = pgTable(
 );
 export type AccountRow = typeof accounts.$inferSelect;
 
+/** Deleting an account deletes every row that refers to it. */
+export function createAccountIdColumn(): NotNull<PgUUIDBuilderInitial<''>> {
+  return uuid()
+    .notNull()
+    .references(() => accounts.id, { onDelete: 'cascade' });
+}
+
 /** One row per phone. */
 export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    accountId: uuid()
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    accountId: createAccountIdColumn(),
     refreshTokenHash: text().notNull().unique('sessions_refresh_token_hash_unique'),
     cursorEpoch: uuid().notNull().defaultRandom(),
     /** The highest cursor version issued to this phone. A higher one in a request proves a database restore. */

@@ -14,16 +14,14 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { accounts } from './accounts';
+import { createAccountIdColumn } from './accounts';
 
 /** The alert history, and the outbox of the pushes. A row outlives its location. */
 export const alertEvents = pgTable(
   'alert_events',
   {
     id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    accountId: uuid()
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    accountId: createAccountIdColumn(),
     locationId: uuid().notNull(),
     lat: real().notNull(),
     lon: real().notNull(),

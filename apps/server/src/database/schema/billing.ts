@@ -1,6 +1,6 @@
 import type { Store } from '@pressure-log/core/billing';
-import { bigint, boolean, index, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { accounts } from './accounts';
+import { bigint, boolean, index, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
+import { createAccountIdColumn } from './accounts';
 
 const subscriptionKeyColumns = {
   store: text().$type<Store>().notNull(),
@@ -12,9 +12,7 @@ export const subscriptionOwners = pgTable(
   'subscription_owners',
   {
     ...subscriptionKeyColumns,
-    accountId: uuid()
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    accountId: createAccountIdColumn(),
   },
   (table) => [primaryKey({ columns: [table.store, table.subscriptionId] }), index().on(table.accountId)],
 );

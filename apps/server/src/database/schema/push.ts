@@ -1,14 +1,12 @@
 import type { PushPlatform } from '@pressure-log/core/alerts';
 import { bigint, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { accounts, sessions } from './accounts';
+import { createAccountIdColumn, sessions } from './accounts';
 
 export const deviceTokens = pgTable(
   'device_tokens',
   {
     endpointId: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
-    accountId: uuid()
-      .notNull()
-      .references(() => accounts.id, { onDelete: 'cascade' }),
+    accountId: createAccountIdColumn(),
     /** Signing out deletes the session, which ends the pushes to its phone. */
     sessionId: uuid()
       .notNull()

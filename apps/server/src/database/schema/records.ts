@@ -14,12 +14,10 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { accounts } from './accounts';
+import { createAccountIdColumn } from './accounts';
 
 const versionColumns = {
-  accountId: uuid()
-    .notNull()
-    .references(() => accounts.id, { onDelete: 'cascade' }),
+  accountId: createAccountIdColumn(),
   version: bigint({ mode: 'number' }).notNull(),
 };
 
