@@ -1,5 +1,11 @@
 import type { Entry, EntryFields } from '@pressure-log/core/entries';
-import { compareLocations, type Location, type LocationFields } from '@pressure-log/core/locations';
+import {
+  compareLocations,
+  findCurrentLocation,
+  type Location,
+  type LocationFields,
+} from '@pressure-log/core/locations';
+import type { GridCell } from '@pressure-log/core/pressure';
 import { DEFAULT_SETTINGS, SETTINGS_ID, type Settings } from '@pressure-log/core/settings';
 import {
   areRecordsEqual,
@@ -94,6 +100,14 @@ export class Diary {
 
   /** Returns a tombstone for a deleted ID. */
   readonly findRecord = (id: string): SyncRecord | undefined => this.records.findItem(id)?.record;
+
+  findEntry(id: string): DiaryEntry | undefined {
+    return this.state.getState().entries.find((entry) => entry.id === id);
+  }
+
+  findCurrentCell(): GridCell | null {
+    return findCurrentLocation(this.state.getState().locations)?.cell ?? null;
+  }
 
   listLiveRecords(): LiveRecord[] {
     return this.records.listItems().flatMap(({ record }) => (record.type === 'tombstone' ? [] : record));

@@ -51,7 +51,7 @@ export async function recordBarometerReading(
   const { adapters, diary, preferences } = services;
   if (!preferences.getValue(IS_BAROMETER_ON)) return;
   const takenAt = adapters.clock.getTime();
-  const entry = diary.state.getState().entries.find(({ id }) => id === entryId);
+  const entry = diary.findEntry(entryId);
   if (entry === undefined || !isReadingTimeRelevant(takenAt, entry)) return;
   const tenths = await adapters.barometer.readPressureTenths();
   if (tenths !== null) await mergeBarometerReadings(services, [{ entryId, tenths, takenAt }]).catch(() => {});

@@ -1,15 +1,9 @@
 import { createWatchEntry } from '@pressure-log/core/companions';
-import { findCurrentLocation } from '@pressure-log/core/locations';
-import type { GridCell } from '@pressure-log/core/pressure';
 import type { Adapters } from '../../interfaces/adapters';
-import { loadServices, readDeviceState, type Services } from '../../services/services';
+import { loadServices, readDeviceState } from '../../services/services';
 import { IS_ONBOARDED } from '../../storage/preferences';
 import { createForecastQuery, findCachedEntryPressure } from '../../weather/forecast';
 import { publishSnapshot } from './publish-snapshot';
-
-function findCurrentCell({ diary }: Services): GridCell | null {
-  return findCurrentLocation(diary.state.getState().locations)?.cell ?? null;
-}
 
 /** Stores each tap in the inbox as an entry. If it rejects, or Onboarding is incomplete, the taps stay queued. */
 export async function importWatchTaps(adapters: Adapters): Promise<void> {
@@ -17,7 +11,7 @@ export async function importWatchTaps(adapters: Adapters): Promise<void> {
   if (taps.length === 0) return;
   const services = await loadServices(adapters);
   if (!services.preferences.getValue(IS_ONBOARDED)) return;
-  const phone = { cell: findCurrentCell(services), timeZone: readDeviceState(adapters).timeZone };
+  const phone = { cell: services.diary.findCurrentCell(), timeZone: readDeviceState(adapters).timeZone };
   await services.diary.insertEntries(
     taps
       .map((tap) => createWatchEntry(tap, phone))
@@ -28,7 +22,7 @@ export async function importWatchTaps(adapters: Adapters): Promise<void> {
 
 async function refreshCompanions(adapters: Adapters): Promise<void> {
   const services = await loadServices(adapters);
-  const cell = findCurrentCell(services);
+  const cell = services.diary.findCurrentCell();
   if (cell === null || !services.preferences.getValue(IS_ONBOARDED)) return;
   // Connectivity is not observed in the background, and a paused query would outlast the task.
   await services.queryClient.prefetchQuery({ ...createForecastQuery(services, cell), networkMode: 'always' });

@@ -13,7 +13,7 @@ export function useDeleteEntry(): (entryId: string) => Promise<void> {
 
   return async function deleteEntry(entryId) {
     const { diary } = services;
-    const entry = diary.state.getState().entries.find(({ id }) => id === entryId);
+    const entry = diary.findEntry(entryId);
     if (entry === undefined) return;
     const reading = findBarometerReading(services, entryId);
     // A deleted ID cannot be reused. The new one is fixed here, so that a retry cannot restore the entry twice.

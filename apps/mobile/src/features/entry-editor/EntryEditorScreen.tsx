@@ -1,5 +1,4 @@
 import { createEntryFields, type EntryFields, type Face } from '@pressure-log/core/entries';
-import { findCurrentLocation } from '@pressure-log/core/locations';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,13 +17,12 @@ function readOriginalFields(
   { diary, deviceState, adapters }: Services,
   entryId: string | undefined,
 ): EntryFields | null {
-  const { entries, locations } = diary.state.getState();
   if (entryId !== undefined) {
-    const entry = entries.find(({ id }) => id === entryId);
+    const entry = diary.findEntry(entryId);
     return entry === undefined ? null : getEntryFields(entry);
   }
   const now = adapters.clock.getTime();
-  const cell = findCurrentLocation(locations)?.cell ?? null;
+  const cell = diary.findCurrentCell();
   const { timeZone } = deviceState.getState();
   return createEntryFields({ face: PLACEHOLDER_FACE, cell, loggedFor: now, createdAt: now, timeZone });
 }

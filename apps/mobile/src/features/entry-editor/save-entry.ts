@@ -37,7 +37,7 @@ export async function saveEntry(
 
   if (entryId !== undefined) {
     await diary.updateEntries([entryId], applyChanges);
-    if (diary.state.getState().entries.some(({ id }) => id === entryId)) return entryId;
+    if (diary.findEntry(entryId) !== undefined) return entryId;
   }
   const createdAt = entryId === undefined ? adapters.clock.getTime() : original.createdAt;
   await diary.insertEntries([{ ...applyChanges(original), createdAt, id: insertId }]);

@@ -1,4 +1,3 @@
-import { findCurrentLocation } from '@pressure-log/core/locations';
 import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { useRootNavigation } from '../../navigation/routes';
@@ -43,7 +42,7 @@ export function useOnboarding(): Onboarding {
       setStep((currentStep) => currentStep && 'position');
       await updateDeviceLocation(services);
     }
-    if (findCurrentLocation(diary.state.getState().locations) === null) skipDeviceLocation();
+    if (diary.findCurrentCell() === null) skipDeviceLocation();
     else await preferences.setValue(IS_ONBOARDED, true);
   }
 

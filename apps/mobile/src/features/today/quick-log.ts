@@ -1,5 +1,4 @@
 import { createEntryFields, findUnloggedYesterdayInstant, type Entry, type Face } from '@pressure-log/core/entries';
-import { findCurrentLocation } from '@pressure-log/core/locations';
 import { createStore } from 'zustand/vanilla';
 import type { Services } from '../../services/services';
 import { findCachedEntryPressure } from '../../weather/forecast';
@@ -66,7 +65,7 @@ export class QuickLog {
     if (this.isRepeatedTap(control, createdAt)) return null;
     this.saveTimes.set(control, 'pending');
 
-    const cell = findCurrentLocation(diary.state.getState().locations)?.cell ?? null;
+    const cell = diary.findCurrentCell();
     const pressure = findCachedEntryPressure(this.services, { cell, loggedFor });
     const { timeZone } = deviceState.getState();
     const fields = createEntryFields({ face, loggedFor, timeZone, createdAt, cell, pressure });
