@@ -1,7 +1,7 @@
 import { findCurrentLocation, type Location } from '@pressure-log/core/locations';
 import type { Settings } from '@pressure-log/core/settings';
 import { getTierLimits, isCachedEntitlementActive, type TierLimits } from '@pressure-log/core/tiers';
-import { toLocalDate, type LocalDate } from '@pressure-log/core/time';
+import type { LocalDate } from '@pressure-log/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import type { DiaryEntry } from '../storage/diary';
 import type { StoredValue } from '../storage/value-store';
 import { useServices } from './context';
+import { getToday } from './services';
 
 /**
  * Returns all entries, newest first, whatever the tier. A screen that is mounted but not focused is updated when it
@@ -62,7 +63,7 @@ export function useTimeZone(): string {
 }
 
 export function useToday(): LocalDate {
-  return useStore(useServices().deviceState, (state) => toLocalDate(state.now, state.timeZone));
+  return useStore(useServices().deviceState, getToday);
 }
 
 const subscribeToConnectivity = onlineManager.subscribe.bind(onlineManager);

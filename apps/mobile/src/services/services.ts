@@ -1,4 +1,4 @@
-import { isKnownTimeZone } from '@pressure-log/core/time';
+import { isKnownTimeZone, toLocalDate, type LocalDate } from '@pressure-log/core/time';
 import type { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { HttpClient } from '../api/http-client';
@@ -30,6 +30,10 @@ export interface Services {
   queryClient: QueryClient;
   pressureHistory: PressureHistory;
   session: AccountSession;
+}
+
+export function getToday({ now, timeZone }: DeviceState): LocalDate {
+  return toLocalDate(now, timeZone);
 }
 
 export function readDeviceState({ clock, deviceLocale }: Adapters): DeviceState {

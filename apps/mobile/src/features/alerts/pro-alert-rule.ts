@@ -12,14 +12,14 @@ import {
   listWindowDays,
   VERDICTS,
 } from '@pressure-log/core/counts';
-import { getCellKey, type AlertRule, type PressureSeries } from '@pressure-log/core/pressure';
+import type { AlertRule } from '@pressure-log/core/pressure';
 import { settingsSchema } from '@pressure-log/core/settings';
-import { toLocalDate, type LocalDate } from '@pressure-log/core/time';
 import debounce from 'lodash/debounce';
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { DeviceState, Services } from '../../services/services';
+import { getToday, type Services } from '../../services/services';
 import type { StoredValue } from '../../storage/value-store';
+import { loadSeriesByCell } from '../../weather/load-series';
 
 /** Keeps the recount out of the path from a tap to its confirmation. */
 const UPDATE_DELAY_MS = 1000;
@@ -40,22 +40,13 @@ export const PRO_ALERT_STATE: StoredValue<ProAlertChoices & { ownedRule: AlertRu
   defaultValue: { isOwnLogsModeOn: false, verdict: null, customThresholdTenths: null, ownedRule: null },
 };
 
-function getToday({ now, timeZone }: DeviceState): LocalDate {
-  return toLocalDate(now, timeZone);
-}
-
 /** Keeps the stored verdict while a series of the window cannot be downloaded. */
 async function refreshVerdict({ diary, preferences, deviceState, pressureHistory }: RuleServices): Promise<void> {
   const { entries } = diary.state.getState();
   const days = listWindowDays(entries, getToday(deviceState.getState()), COUNT_WINDOW_DAYS);
-  const seriesByCell = new Map<string, PressureSeries>();
-  for (const request of listRequiredSeries(days)) {
-    // Offline, the stored series is used.
-    await pressureHistory.downloadSeries(request).catch(() => {});
-    const series = await pressureHistory.readSeries(request);
-    if (series === null) return;
-    seriesByCell.set(getCellKey(request.cell), series);
-  }
+  const requests = listRequiredSeries(days);
+  const seriesByCell = await loadSeriesByCell(pressureHistory, requests);
+  if (seriesByCell.size < requests.length) return;
   const verdict = compareDropDays(classifyDays(days, seriesByCell), entries.length).result?.verdict ?? null;
   if (verdict === preferences.getValue(PRO_ALERT_STATE).verdict) return;
   await preferences.updateValue(PRO_ALERT_STATE, (state) => (state.isOwnLogsModeOn ? { ...state, verdict } : state));

@@ -1,4 +1,4 @@
-import { listRequiredSeries, type SeriesRequest } from '@pressure-log/core/counts';
+import { listRequiredSeries } from '@pressure-log/core/counts';
 import {
   createPdfContent,
   formatEntriesCsv,
@@ -7,13 +7,13 @@ import {
   selectExportEntries,
   type PdfRequest,
 } from '@pressure-log/core/exports';
-import { getCellKey, type PressureSeries } from '@pressure-log/core/pressure';
 import type { Language } from '@pressure-log/core/settings';
 import { MINUTE_MS, toLocalDate, type DateRange } from '@pressure-log/core/time';
 import { fromByteArray as encodeBase64 } from 'base64-js';
 import { ApiError } from '../../api/http-client';
 import type { SharedFile } from '../../interfaces/file-sharer';
 import type { Services } from '../../services/services';
+import { loadSeriesByCell } from '../../weather/load-series';
 
 const PDF_TIMEOUT_MS = 3 * MINUTE_MS;
 const LETTER_PAPER_REGIONS = ['US', 'CA', 'MX', 'PH'];
@@ -34,29 +34,15 @@ export function createCsvFile({ diary }: Services, { period, language }: ExportO
   return { fileName: `${getFileStem(period)}.csv`, mimeType: 'text/csv', content, encoding: 'utf8' };
 }
 
-async function loadSeries(
-  { pressureHistory }: Services,
-  requests: SeriesRequest[],
-): Promise<Map<string, PressureSeries>> {
-  try {
-    for (const request of requests) await pressureHistory.downloadSeries(request);
-  } catch {
-    // The entries are exported with the stored pressure, and the document says if that is not enough for the counts.
-  }
-  const seriesByCell = new Map<string, PressureSeries>();
-  for (const request of requests) {
-    const series = await pressureHistory.readSeries(request);
-    if (series !== null) seriesByCell.set(getCellKey(request.cell), series);
-  }
-  return seriesByCell;
-}
-
 export async function fetchPdfFile(services: Services, { period, language }: ExportOptions): Promise<SharedFile> {
-  const { diary, deviceState, http, session } = services;
+  const { diary, deviceState, http, pressureHistory, session } = services;
   const { entries, settings } = diary.state.getState();
   const { now, timeZone, regionCode } = deviceState.getState();
   const today = toLocalDate(now, timeZone);
-  const seriesByCell = await loadSeries(services, listRequiredSeries(listPeriodDays(entries, period, today)));
+  const seriesByCell = await loadSeriesByCell(
+    pressureHistory,
+    listRequiredSeries(listPeriodDays(entries, period, today)),
+  );
   const body: PdfRequest = {
     ...createPdfContent({ entries, period, today, seriesByCell }),
     language,
