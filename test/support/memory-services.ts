@@ -18,5 +18,5 @@ export async function openMemoryServices(adapters = {}) {
     openStores: async () => stores,
     ...adapters,
   });
-  return { services, device, listEntries: () => services.diary.state.getState().entries };
+  return { services, stores, device, listEntries: () => services.diary.state.getState().entries };
 }

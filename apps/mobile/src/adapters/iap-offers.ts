@@ -1,8 +1,8 @@
+import { DAYS_PER_WEEK } from '@pressure-log/core/summary';
 import type { ProductSubscriptionAndroid, ProductSubscriptionIOS } from 'react-native-iap';
 import type { Plan, TrialLength } from '../interfaces/billing';
 
 const UNITS_BY_ISO_DESIGNATOR: Record<string, TrialLength['unit']> = { D: 'day', W: 'week', M: 'month', Y: 'year' };
-const DAYS_PER_WEEK = 7;
 
 export type StoreOffer = Omit<Plan, 'id'> & { offerToken?: string };
 

@@ -7,14 +7,14 @@ import {
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStore } from '../interfaces/key-value-store';
 import type { Diary } from '../storage/diary';
-import { getForecastQueryKey } from '../weather/query-keys';
+import { FORECAST_QUERY_KEY, getForecastQueryKey } from '../weather/query-keys';
 
 /** Persists only the forecasts of the user's locations and queries with `meta: { isPersisted: true }`. */
 export async function openQueryClient(storage: KeyValueStore, diary: Diary): Promise<QueryClient> {
   const queryClient = new QueryClient({
     defaultOptions: { queries: { retry: false }, mutations: { networkMode: 'always' } },
   });
-  queryClient.setQueryDefaults(['forecast'], { gcTime: Infinity });
+  queryClient.setQueryDefaults([FORECAST_QUERY_KEY], { gcTime: Infinity });
   const isLocationForecast = (queryHash: string): boolean =>
     diary.state.getState().locations.some(({ cell }) => hashKey(getForecastQueryKey(cell)) === queryHash);
   const options: PersistQueryClientOptions = {

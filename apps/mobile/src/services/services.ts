@@ -4,7 +4,6 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { HttpClient } from '../api/http-client';
 import type { Adapters } from '../interfaces/adapters';
 import type { LocaleSettings } from '../interfaces/device-locale';
-import type { Stores } from '../interfaces/key-value-store';
 import { Diary } from '../storage/diary';
 import { RecordStore } from '../storage/record-store';
 import { ValueStore } from '../storage/value-store';
@@ -20,7 +19,6 @@ export interface DeviceState extends LocaleSettings {
 /** The state of the app outside React. No module that it imports may import `react-native`. */
 export interface Services {
   adapters: Adapters;
-  stores: Stores;
   diary: Diary;
   preferences: ValueStore;
   deviceValues: ValueStore;
@@ -79,18 +77,7 @@ async function openServices(adapters: Adapters): Promise<Services> {
 
   const session = await openAccountSession({ adapters, http, records, preferences, eraseLocalData });
   const deviceState = createStore(() => readDeviceState(adapters));
-  return {
-    adapters,
-    stores,
-    diary,
-    preferences,
-    deviceValues,
-    deviceState,
-    http,
-    queryClient,
-    pressureHistory,
-    session,
-  };
+  return { adapters, diary, preferences, deviceValues, deviceState, http, queryClient, pressureHistory, session };
 }
 
 const servicesByAdapters = new WeakMap<Adapters, Promise<Services>>();

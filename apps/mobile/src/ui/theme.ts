@@ -66,7 +66,7 @@ const DARK_THEME: Theme = {
   faceFeatureColor: '#0B0F0E',
 };
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radius = { control: 12, card: 18, round: 999 } as const;
 export const MIN_TOUCH_TARGET = 48;
 export const MAX_FONT_SCALE = 2;

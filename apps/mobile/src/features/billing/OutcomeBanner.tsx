@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Banner, Button } from '../../ui';
+import { useAnnouncement } from '../../ui/use-announcement';
 import type { BillingOutcome } from './purchases';
 import { useSubscriptionManagement } from './use-subscription-management';
 
@@ -27,7 +28,7 @@ export function OutcomeBanner({ outcome }: { outcome: Exclude<BillingOutcome, 'a
   const openManagement = useSubscriptionManagement();
   const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION;
   const message = t(`billing.outcomes.${outcome}`);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <ScrollView tabIndex={0} style={{ maxHeight }}>
       <Banner role="status" testID="paywall-outcome" {...APPEARANCES[outcome]} message={message}>

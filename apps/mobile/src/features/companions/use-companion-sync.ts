@@ -1,14 +1,12 @@
 import { CURRENT_LOCATION_ID } from '@pressure-log/core/locations';
-import { toEpochHour } from '@pressure-log/core/time';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
-import { useStore } from 'zustand';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useRootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/context';
 import { subscribeToForeground } from '../../services/foreground';
 import { useCurrentLocation, useSettings, useTier, useTimeZone } from '../../services/hooks';
-import { useForecast } from '../../weather/forecast';
+import { useCurrentHour, useForecast } from '../../weather/forecast';
 import { importWatchTaps } from './companion-tasks';
 import { publishSnapshot } from './publish-snapshot';
 
@@ -22,7 +20,7 @@ function useSnapshotPublishing(): void {
   const tier = useTier();
   const formatter = useFormatter();
   const timeZone = useTimeZone();
-  const currentHour = useStore(services.deviceState, (state) => toEpochHour(state.now));
+  const currentHour = useCurrentHour();
 
   // A failure leaves the previous snapshot, which shows its own age.
   useEffect(() => {

@@ -6,9 +6,9 @@ import { openMemoryServices } from '../../../../../test/support/memory-services'
 import { getForecastQueryKey } from '../../weather/query-keys';
 import { canUndoLog, QuickLog } from './quick-log';
 
-let services, device, listEntries, quickLog, onLogNow;
+let services, stores, device, listEntries, quickLog, onLogNow;
 beforeEach(async () => {
-  ({ services, device, listEntries } = await openMemoryServices());
+  ({ services, stores, device, listEntries } = await openMemoryServices());
   onLogNow = vi.fn();
   quickLog = new QuickLog(services, onLogNow);
 });
@@ -33,7 +33,7 @@ it('logs yesterday once, at 21:00, without a barometer reading', async () => {
 });
 
 it('reports a failed write, and accepts the same face again at once', async () => {
-  vi.spyOn(services.stores.diary, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
+  vi.spyOn(stores.diary, 'setMany').mockRejectedValueOnce(new Error('Disk full'));
   await quickLog.logNow(1);
   expect(quickLog.state.getState()).toEqual({ loggedEntry: null, failedAction: 'log' });
   expect(listEntries()).toEqual([]);
