@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import type { InlineConfig, Plugin, ProxyOptions } from 'vite';
+import { API_PATH } from './browser/dev-api';
 
 /** The `.web` extensions select the web builds that libraries ship; the project has no such file. */
 const extensions = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -58,5 +59,5 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
 
 /** Serves the API under `/api` on the origin of the page, so that the server needs no CORS. */
 export function createApiProxy(serverUrl: string): Record<string, ProxyOptions> {
-  return { '/api/': { target: serverUrl, rewrite: (path) => path.slice('/api'.length) } };
+  return { [`${API_PATH}/`]: { target: serverUrl, rewrite: (path) => path.slice(API_PATH.length) } };
 }

@@ -1,5 +1,5 @@
 /** Builds GRIB2 messages with simple packing (template 5.0), and restamps existing ones. */
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '@pressure-log/core/time';
 
 interface MessageOptions {
   parameterNumber?: number;

@@ -1,4 +1,5 @@
 /** A loopback HTTP server with the paths, index files and byte ranges of the GFS and ECMWF buckets. */
+import { HOUR_MS } from '@pressure-log/core/time';
 import { once } from 'node:events';
 import { createServer, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
@@ -37,7 +38,7 @@ function parsePath(path: string): MirrorRequest | null {
   const model = path.startsWith('/gfs') ? 'gfs' : 'ecmwf';
   const step = Number(stepText);
   const stepInterval = { gfs: step > 120 ? 3 : 1, ecmwf: step > 144 ? 6 : 3 }[model];
-  const runHour = Date.parse(date!.replace(/(....)(..)(..)/, '$1-$2-$3')) / 3_600_000 + Number(hour);
+  const runHour = Date.parse(date!.replace(/(....)(..)(..)/, '$1-$2-$3')) / HOUR_MS + Number(hour);
   return step % stepInterval === 0 ? { model, runHour, step, isIndex: indexSuffix !== undefined } : null;
 }
 
