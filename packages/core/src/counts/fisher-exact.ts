@@ -7,6 +7,7 @@ export const VERDICTS = ['higher', 'lower', 'notClearlyDifferent'] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
 const SIGNIFICANCE_LEVEL = 0.05;
+const MIN_PRINTED_P_VALUE = 0.001;
 const PROBABILITY_TOLERANCE = 1e-7;
 /** Keeps a p-value of exactly 0.05 from becoming significant through floating-point error. */
 const SIGNIFICANCE_TOLERANCE = 1e-10;
@@ -41,4 +42,8 @@ export function compareUnwellShares(first: DayCount, second: DayCount): { pValue
   if (pValue >= SIGNIFICANCE_LEVEL - SIGNIFICANCE_TOLERANCE) return { pValue, verdict: 'notClearlyDifferent' };
   const isHigher = first.unwellCount * second.dayCount > second.unwellCount * first.dayCount;
   return { pValue, verdict: isHigher ? 'higher' : 'lower' };
+}
+
+export function formatPValue(pValue: number): string {
+  return pValue < MIN_PRINTED_P_VALUE ? `p < ${MIN_PRINTED_P_VALUE}` : `p = ${pValue.toFixed(3)}`;
 }

@@ -1,3 +1,4 @@
+import { formatPValue } from '@pressure-log/core/counts';
 import { WARNING_SYMPTOMS } from '@pressure-log/core/entries';
 import { MEDICATION_GROUPS } from '@pressure-log/core/medication';
 import { DROP_DAY_THRESHOLD_TENTHS } from '@pressure-log/core/pressure';
@@ -9,7 +10,6 @@ import { describeCounts, describeMedicationUse, type Counts } from '../report';
 import { createTableSections, MAX_MEDICINE_ROWS_PER_GROUP, type TableSection } from './summary-table';
 
 const MAX_FREQUENT_SYMPTOMS = 6;
-const MIN_PRINTED_P_VALUE = 0.001;
 
 /** Everything that the summary says, localized. The screen and the image both render it, so they cannot differ. */
 export interface SummaryContent {
@@ -93,10 +93,7 @@ function listTableNotes(total: RangeSummary, t: TFunction): string[] {
 function listCountsLines(counts: Counts, t: TFunction): string[] {
   const { result, dropDays, otherDays } = counts.comparison;
   if (result === null) return [describeCounts(counts, t).headline];
-  const pValue =
-    result.pValue < MIN_PRINTED_P_VALUE
-      ? `p\u00A0<\u00A0${MIN_PRINTED_P_VALUE}`
-      : `p\u00A0=\u00A0${result.pValue.toFixed(3)}`;
+  const pValue = formatPValue(result.pValue).replaceAll(' ', '\u00A0');
   return [
     t('doctorSummary.countsLine', {
       dropDays: t('report.counts.unwellOn', { ...dropDays }),

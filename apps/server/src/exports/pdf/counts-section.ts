@@ -1,16 +1,10 @@
-import { toPercent } from '@pressure-log/core/counts';
+import { formatPValue, toPercent } from '@pressure-log/core/counts';
 import type { PdfRequest } from '@pressure-log/core/exports';
 import { DROP_DAY_THRESHOLD_TENTHS, formatPressure } from '@pressure-log/core/pressure';
 import { PDF_MESSAGES } from './messages';
 import type { PageWriter } from './page-writer';
 import { TEXT_STYLES } from './styles';
 import { MIN_TABLE_HEIGHT, writeTable } from './table';
-
-const MIN_PRINTED_P_VALUE = 0.001;
-
-function formatPValue(pValue: number): string {
-  return pValue < MIN_PRINTED_P_VALUE ? `p < ${MIN_PRINTED_P_VALUE}` : `p = ${pValue.toFixed(3)}`;
-}
 
 export function writeCountsSection(writer: PageWriter, { counts, language, unit }: PdfRequest): void {
   const messages = PDF_MESSAGES[language];
