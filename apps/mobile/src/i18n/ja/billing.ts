@@ -15,7 +15,7 @@ export const billing: Translation<typeof en.billing> = {
     forecast: '{{forecastDays}}日予報と過去{{graphHistoryDays}}日のグラフ',
     diary: 'すべての記録と、その前後の気圧',
     review: '月のふり返りと、より詳しい集計',
-    alerts: '通知の基準を調整、最大{{locationCount}}地点',
+    alerts: '通知のしきい値を調整、最大{{locationCount}}地点',
     exports: '好きな期間をPDF・CSVで書き出し',
     widget: 'ウィジェットの24時間グラフ',
   },
