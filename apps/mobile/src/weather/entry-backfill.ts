@@ -4,11 +4,14 @@ import { findCurrentLocation } from '@pressure-log/core/locations';
 import { isSameCell } from '@pressure-log/core/pressure';
 import { MINUTE_MS, toEpochHour, toLocalDate } from '@pressure-log/core/time';
 import { focusManager, matchQuery, onlineManager } from '@tanstack/react-query';
+import chunk from 'lodash/chunk';
 import debounce from 'lodash/debounce';
 import type { Services } from '../services/services';
 import { FORECAST_QUERY_KEY } from './query-keys';
 
 const DEBOUNCE_MS = 200;
+/** Bounds the synchronous work that a tap can wait for when years of imported entries lack pressure. */
+const BATCH_ENTRY_COUNT = 750;
 const RETRY_INTERVAL_MS = 15 * MINUTE_MS;
 
 type BackfillServices = Pick<Services, 'deviceState' | 'diary' | 'pressureHistory' | 'queryClient'>;
@@ -63,8 +66,10 @@ export function startEntryBackfill(services: BackfillServices): () => void {
     const incompleteEntries = entries.filter(
       (entry) => getEntryPressureTenths(entry) === null && !attemptedEntries.has(entry),
     );
-    await fillPressures(services, incompleteEntries);
-    for (const entry of incompleteEntries) attemptedEntries.add(entry);
+    for (const batch of chunk(incompleteEntries, BATCH_ENTRY_COUNT)) {
+      await fillPressures(services, batch);
+      for (const entry of batch) attemptedEntries.add(entry);
+    }
     await downloadCountHistory(services);
   }
 
