@@ -2,19 +2,39 @@ import { COUNT_WINDOW_DAYS, listRequiredSeries, listWindowDays, mergeSeriesReque
 import { getEntryPressureTenths, readEntryPressure, type Entry, type EntryFields } from '@pressure-log/core/entries';
 import { findCurrentLocation } from '@pressure-log/core/locations';
 import { isSameCell } from '@pressure-log/core/pressure';
-import { MINUTE_MS, toEpochHour, toLocalDate } from '@pressure-log/core/time';
+import { DAY_MS, MINUTE_MS, toEpochHour, toLocalDate } from '@pressure-log/core/time';
 import { focusManager, matchQuery, onlineManager } from '@tanstack/react-query';
 import chunk from 'lodash/chunk';
 import debounce from 'lodash/debounce';
+import partition from 'lodash/partition';
+import { z } from 'zod';
 import type { Services } from '../services/services';
+import type { StoredValue } from '../storage/value-store';
 import { FORECAST_QUERY_KEY } from './query-keys';
 
 const DEBOUNCE_MS = 200;
 /** Bounds the synchronous work that a tap can wait for when years of imported entries lack pressure. */
 const BATCH_ENTRY_COUNT = 750;
 const RETRY_INTERVAL_MS = 15 * MINUTE_MS;
+/** The default depth of the server's archive. An older entry that lacks pressure rarely gets it later. */
+const OLD_ENTRY_AGE_MS = 400 * DAY_MS;
+const OLD_ENTRY_RETRY_MS = 7 * DAY_MS;
 
-type BackfillServices = Pick<Services, 'deviceState' | 'diary' | 'pressureHistory' | 'queryClient'>;
+/** How many old entries the last complete lookup left without pressure. It spares each launch the same lookup. */
+const OLD_ENTRY_LOOKUP: StoredValue<{ entryCount: number; completedAt: number }> = {
+  store: 'deviceValues',
+  key: 'oldEntryLookup',
+  schema: z.object({ entryCount: z.int(), completedAt: z.number() }),
+  defaultValue: { entryCount: 0, completedAt: 0 },
+};
+
+type BackfillServices = Pick<Services, 'deviceState' | 'deviceValues' | 'diary' | 'pressureHistory' | 'queryClient'>;
+
+/** Returns the entries without pressure: first those older than `OLD_ENTRY_AGE_MS`, then the others. */
+function partitionIncompleteEntries({ diary }: BackfillServices, now: number): [Entry[], Entry[]] {
+  const entries = diary.state.getState().entries.filter((entry) => getEntryPressureTenths(entry) === null);
+  return partition(entries, ({ loggedFor }) => now - loggedFor > OLD_ENTRY_AGE_MS);
+}
 
 async function fillCells({ diary }: BackfillServices): Promise<void> {
   const { entries, locations } = diary.state.getState();
@@ -62,13 +82,21 @@ export function startEntryBackfill(services: BackfillServices): () => void {
   async function runPass(): Promise<void> {
     await fillCells(services);
     if (!onlineManager.isOnline()) return;
-    const { entries } = services.diary.state.getState();
-    const incompleteEntries = entries.filter(
-      (entry) => getEntryPressureTenths(entry) === null && !attemptedEntries.has(entry),
-    );
-    for (const batch of chunk(incompleteEntries, BATCH_ENTRY_COUNT)) {
+    const { deviceState, deviceValues } = services;
+    const { now } = deviceState.getState();
+    const [oldEntries, recentEntries] = partitionIncompleteEntries(services, now);
+    const { entryCount, completedAt } = deviceValues.getValue(OLD_ENTRY_LOOKUP);
+    const isLookupCurrent = entryCount === oldEntries.length && Math.abs(now - completedAt) < OLD_ENTRY_RETRY_MS;
+    const dueEntries = recentEntries
+      .concat(isLookupCurrent ? [] : oldEntries)
+      .filter((entry) => !attemptedEntries.has(entry));
+    for (const batch of chunk(dueEntries, BATCH_ENTRY_COUNT)) {
       await fillPressures(services, batch);
       for (const entry of batch) attemptedEntries.add(entry);
+    }
+    if (!isLookupCurrent && oldEntries.length > 0) {
+      const [remainingEntries] = partitionIncompleteEntries(services, now);
+      await deviceValues.setValue(OLD_ENTRY_LOOKUP, { entryCount: remainingEntries.length, completedAt: now });
     }
     await downloadCountHistory(services);
   }
