@@ -85,7 +85,11 @@ export function findEntryTimeError(time: EntryTime, now: number): 'inFuture' | '
   return getEntryDateTime(time).date < earliestDate ? 'tooOld' : null;
 }
 
-/** Returns the instant that the "How was yesterday?" card logs, or null if yesterday has an entry. */
+/**
+ * Returns the instant that the "How was yesterday?" card logs, or null if yesterday has an entry.
+ *
+ * @param entries Ordered by instant, newest first.
+ */
 export function findUnloggedYesterdayInstant(
   entries: readonly EntryTime[],
   now: number,
@@ -93,7 +97,11 @@ export function findUnloggedYesterdayInstant(
 ): number | null {
   const date = addDays(toLocalDate(now, timeZone), -1);
   const epochDay = toEpochDay(date);
-  if (entries.some((entry) => getEntryEpochDay(entry) === epochDay)) return null;
+  for (const entry of entries) {
+    // No UTC offset reaches a whole day, so every remaining entry is dated before yesterday.
+    if (entry.loggedFor < (epochDay - 1) * DAY_MS) break;
+    if (getEntryEpochDay(entry) === epochDay) return null;
+  }
   return toInstant({ date, time: YESTERDAY_LOG_TIME }, timeZone);
 }
 
