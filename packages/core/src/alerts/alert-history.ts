@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import { z } from 'zod';
 import {
   COUNT_WINDOW_DAYS,
@@ -73,13 +74,8 @@ export function verifyAlert(
 
 /** Returns the events of each location and `dropDate`. Groups and their members keep the order of `events`. */
 export function groupAlertEvents(events: readonly AlertEvent[]): [AlertEvent, ...AlertEvent[]][] {
-  const groups = new Map<string, [AlertEvent, ...AlertEvent[]]>();
-  for (const event of events) {
-    const key = event.dropDate + event.locationId;
-    const group = groups.get(key);
-    groups.set(key, group === undefined ? [event] : [...group, event]);
-  }
-  return [...groups.values()];
+  const groups = groupBy(events, (event) => event.dropDate + event.locationId);
+  return Object.values(groups) as [AlertEvent, ...AlertEvent[]][];
 }
 
 /**

@@ -1,3 +1,5 @@
+import groupBy from 'lodash/groupBy';
+import takeWhile from 'lodash/takeWhile';
 import { DAY_MS } from '../time';
 import { getEntryEpochDay, type EntryTime } from './entry-rules';
 
@@ -21,20 +23,12 @@ export function groupNewestEntriesByDay<T extends EntryTime>(
     .slice(0, minEntryCount)
     .reduce((day, entry) => Math.min(day, getEntryEpochDay(entry)), Infinity);
   const startDay = Math.max(pageStartDay, earliestEpochDay);
-  const entriesByDay = new Map<number, T[]>();
-  let entryCount = 0;
-  for (const entry of entries) {
-    // No UTC offset reaches a whole day, so every remaining entry is dated before startDay.
-    if (entry.loggedFor < (startDay - 1) * DAY_MS) break;
-    const epochDay = getEntryEpochDay(entry);
-    if (epochDay < startDay) continue;
-    const dayEntries = entriesByDay.get(epochDay) ?? [];
-    dayEntries.push(entry);
-    entriesByDay.set(epochDay, dayEntries);
-    entryCount++;
-  }
-  const days = Array.from(entriesByDay, ([epochDay, dayEntries]) => ({ epochDay, entries: dayEntries }));
-  days.sort((first, second) => second.epochDay - first.epochDay);
-  if (entryCount === entries.length) return { days, olderEntries: 'none' };
+  // No UTC offset reaches a whole day, so every entry beyond these is dated before startDay.
+  const candidates = takeWhile(entries, (entry) => entry.loggedFor >= (startDay - 1) * DAY_MS);
+  const pageEntries = candidates.filter((entry) => getEntryEpochDay(entry) >= startDay);
+  const days = Object.entries(groupBy(pageEntries, getEntryEpochDay))
+    .map(([epochDay, dayEntries]) => ({ epochDay: Number(epochDay), entries: dayEntries }))
+    .sort((first, second) => second.epochDay - first.epochDay);
+  if (pageEntries.length === entries.length) return { days, olderEntries: 'none' };
   return { days, olderEntries: startDay > earliestEpochDay ? 'available' : 'hidden' };
 }

@@ -1,3 +1,6 @@
+import groupBy from 'lodash/groupBy';
+import mean from 'lodash/mean';
+import meanBy from 'lodash/meanBy';
 import type { ClassifiedDay } from '../counts';
 import { isDateInRange, type RangeSummary } from '../summary';
 import { HOUR_MS, listDates, MINUTE_MS, toLocalDate, type LocalDate } from '../time';
@@ -38,14 +41,8 @@ export function averageDailySamples(
   samples: readonly { time: number; value: number }[],
   timeZone: string,
 ): DailyValues {
-  const valuesByDate = new Map<LocalDate, number[]>();
-  for (const { time, value } of samples) {
-    const date = toLocalDate(time, timeZone);
-    const values = valuesByDate.get(date) ?? [];
-    values.push(value);
-    valuesByDate.set(date, values);
-  }
-  return new Map([...valuesByDate].map(([date, values]) => [date, computeMean(values)]));
+  const samplesByDate = groupBy(samples, ({ time }) => toLocalDate(time, timeZone));
+  return new Map(Object.entries(samplesByDate).map(([date, daySamples]) => [date, meanBy(daySamples, 'value')]));
 }
 
 /** Averages the values in the range of `summary` over its unwell dates and over all its other dates. */
@@ -58,7 +55,7 @@ export function compareDailyValues(
     const dayValues = [...values]
       .filter(([date]) => isDateInRange(date, summary) && unwellDates.has(date) === isUnwell)
       .map(([, value]) => value);
-    return { mean: dayValues.length === 0 ? null : computeMean(dayValues), dayCount: dayValues.length };
+    return { mean: dayValues.length === 0 ? null : mean(dayValues), dayCount: dayValues.length };
   };
   return { unwellDays: averageDays(true), otherDays: averageDays(false) };
 }
@@ -88,8 +85,4 @@ export function compareHeadacheDays(
     return { headacheCount: kindDays.filter((day) => headacheDates.has(day.date)).length, dayCount: kindDays.length };
   };
   return { dropDays: countHeadacheDays(true), otherDays: countHeadacheDays(false) };
-}
-
-function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }

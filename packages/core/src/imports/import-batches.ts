@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import { v7 as createTimeOrderedUuid } from 'uuid';
 import { getEntryDateTime, type Entry } from '../entries';
 import type { DateRange } from '../time';
@@ -20,14 +21,8 @@ export function createBatchId(now: number): string {
  * @param entries Newest first.
  */
 export function listImportBatches(entries: readonly Entry[]): ImportBatch[] {
-  const entriesByBatchId = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    if (entry.importOrigin === null) continue;
-    const batchEntries = entriesByBatchId.get(entry.importOrigin.batchId) ?? [];
-    batchEntries.push(entry);
-    entriesByBatchId.set(entry.importOrigin.batchId, batchEntries);
-  }
-  return [...entriesByBatchId]
+  const importedEntries = entries.filter((entry) => entry.importOrigin !== null);
+  return Object.entries(groupBy(importedEntries, (entry) => entry.importOrigin!.batchId))
     .map(([batchId, batchEntries]) => ({
       batchId,
       entryIds: batchEntries.map(({ id }) => id),

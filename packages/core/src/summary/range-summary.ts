@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import {
   filterEntriesByDate,
   getEntryEpochDay,
@@ -94,16 +95,9 @@ export function getMedicineDayCount(medication: MedicationSummary, name: string)
 }
 
 function listLoggedDays(entries: readonly SummaryEntry[]): LoggedDay[] {
-  const entriesByDay = new Map<number, SummaryEntry[]>();
-  for (const entry of entries) {
-    const epochDay = getEntryEpochDay(entry);
-    const dayEntries = entriesByDay.get(epochDay) ?? [];
-    dayEntries.push(entry);
-    entriesByDay.set(epochDay, dayEntries);
-  }
-  return [...entriesByDay]
-    .sort(([firstDay], [secondDay]) => firstDay - secondDay)
-    .map(([epochDay, dayEntries]) => mergeDayEntries(fromEpochDay(epochDay), dayEntries));
+  return Object.entries(groupBy(entries, getEntryEpochDay))
+    .map(([epochDay, dayEntries]) => mergeDayEntries(fromEpochDay(Number(epochDay)), dayEntries))
+    .sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 
 function mergeDayEntries(date: LocalDate, entries: readonly SummaryEntry[]): LoggedDay {

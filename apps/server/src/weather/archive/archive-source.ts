@@ -1,5 +1,6 @@
 import type { GridCell } from '@pressure-log/core/pressure';
 import { HOUR_MS, HOURS_PER_DAY, type HourRange } from '@pressure-log/core/time';
+import { group } from 'd3-array';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/connection';
@@ -15,12 +16,6 @@ const MAX_ROWS_PER_QUERY = 1000;
 interface CellRead {
   position: TilePosition;
   weather: CellWeather & { series: { tenths: (number | null)[] } };
-}
-
-function groupByTile(reads: CellRead[]): Map<number, CellRead[]> {
-  const readsByTile = new Map(reads.map(({ position }): [number, CellRead[]] => [position.tileIndex, []]));
-  for (const read of reads) readsByTile.get(read.position.tileIndex)!.push(read);
-  return readsByTile;
 }
 
 export function createArchiveSource(database: Database): WeatherSource {
@@ -64,7 +59,7 @@ export function createArchiveSource(database: Database): WeatherSource {
       { length: Math.ceil(endHour / HOURS_PER_DAY) - startDay },
       (_, index) => startDay + index,
     );
-    const readsByTile = groupByTile(reads);
+    const readsByTile = group(reads, ({ position }) => position.tileIndex);
     const pendingTileIndexes = [...readsByTile.keys()];
     while (pendingTileIndexes.length > 0) {
       const tileIndexes = pendingTileIndexes.splice(0, Math.ceil(MAX_ROWS_PER_QUERY / epochDays.length));
