@@ -5,9 +5,13 @@ import { useRootNavigation } from '../navigation/routes';
 import { Badge } from './Badge';
 import { ListRow, ListSection } from './List';
 
-/** Stands where a Pro view is hidden, and opens the Paywall. */
-export function ProPrompt({ title, message }: { title: string; message?: string }): ReactNode {
+export function ProBadge(): ReactNode {
   const { t } = useTranslation();
+  return <Badge tone="accent" label={t('common.pro')} />;
+}
+
+/** Replaces a view that needs Pro, and opens the Paywall. */
+export function ProPrompt({ title, message }: { title: string; message?: string }): ReactNode {
   const navigation = useRootNavigation();
   return (
     <ListSection>
@@ -15,7 +19,7 @@ export function ProPrompt({ title, message }: { title: string; message?: string 
         icon={Sparkles}
         title={title}
         subtitle={message}
-        accessory={<Badge tone="accent" label={t('common.pro')} />}
+        accessory={<ProBadge />}
         onPress={() => navigation.navigate('Paywall')}
       />
     </ListSection>

@@ -14,7 +14,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useRootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/context';
 import { useSettings, useStoredValue, useTier } from '../../services/hooks';
-import { Badge, IconButton, ListRow, ListSection, spacing, SwitchRow, Text, useReportWriteFailure } from '../../ui';
+import { IconButton, ListRow, ListSection, ProBadge, spacing, SwitchRow, Text, useReportWriteFailure } from '../../ui';
 import { PRO_ALERT_STATE, saveProAlertChoices } from './pro-alert-rule';
 import { useFrequencyText } from './use-frequency-text';
 
@@ -65,7 +65,7 @@ export function ProRuleSection(): ReactNode {
             key={name}
             title={t(`alerts.${name}.title`)}
             subtitle={t(`alerts.${name}.subtitle`)}
-            accessory={<Badge tone="accent" label={t('common.pro')} />}
+            accessory={<ProBadge />}
             onPress={() => navigation.navigate('Paywall')}
           />
         ))}

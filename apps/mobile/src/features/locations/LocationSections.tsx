@@ -12,10 +12,10 @@ import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/context';
 import {
-  Badge,
   IconButton,
   ListRow,
   ListSection,
+  ProBadge,
   spacing,
   SwitchRow,
   Text,
@@ -132,7 +132,7 @@ export function SavedLocationSection({ title, location, isLocked }: SavedLocatio
           icon={BellOff}
           title={t('locations.paused')}
           subtitle={t('locations.pausedHint')}
-          accessory={<Badge tone="accent" label={t('common.pro')} />}
+          accessory={<ProBadge />}
           onPress={() => navigation.navigate('Paywall')}
         />
       ) : (

@@ -5,13 +5,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRootNavigation } from '../../navigation/routes';
 import { useTier } from '../../services/hooks';
-import { Badge, ListRow, ListSection } from '../../ui';
+import { ListRow, ListSection, ProBadge } from '../../ui';
 
 export function ReportLinks(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { hasMonthlyReview, hasExport } = useTier();
-  const proBadge = <Badge tone="accent" label={t('common.pro')} />;
   return (
     <ListSection>
       <ListRow
@@ -24,14 +23,14 @@ export function ReportLinks(): ReactNode {
         icon={CalendarDays}
         title={t('monthlyReview.title')}
         subtitle={t('report.links.monthlyReview')}
-        accessory={!hasMonthlyReview && proBadge}
+        accessory={!hasMonthlyReview && <ProBadge />}
         onPress={() => navigation.navigate(hasMonthlyReview ? 'MonthlyReview' : 'Paywall')}
       />
       <ListRow
         icon={FileDown}
         title={t('dataExport.title')}
         subtitle={t('report.links.dataExport')}
-        accessory={!hasExport && proBadge}
+        accessory={!hasExport && <ProBadge />}
         onPress={() => navigation.navigate(hasExport ? 'Export' : 'Paywall')}
       />
     </ListSection>

@@ -18,9 +18,9 @@ import { useSettings, useStoredValue, useTier } from '../../services/hooks';
 import { ARE_TAGS_ON, IS_PERIOD_LOG_ON } from '../../storage/preferences';
 import type { StoredValue } from '../../storage/value-store';
 import {
-  Badge,
   ListRow,
   ListSection,
+  ProBadge,
   SegmentedControl,
   spacing,
   SwitchRow,
@@ -102,7 +102,7 @@ export function SettingsScreen(): ReactNode {
         <ListRow
           icon={FileText}
           title={t('dataExport.title')}
-          accessory={!hasExport && <Badge tone="accent" label={t('common.pro')} />}
+          accessory={!hasExport && <ProBadge />}
           onPress={() => navigation.navigate('Export')}
         />
       </ListSection>

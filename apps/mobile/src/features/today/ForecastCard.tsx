@@ -9,7 +9,7 @@ import { useFormatter } from '../../i18n/use-formatter';
 import { useRootNavigation } from '../../navigation/routes';
 import { useIsPro, useStoredValue, useTier } from '../../services/hooks';
 import { defineFlag } from '../../storage/preferences';
-import { Badge, Card, spacing, Text, Touchable, useFontScale, useReportWriteFailure } from '../../ui';
+import { Card, ProBadge, spacing, Text, Touchable, useFontScale, useReportWriteFailure } from '../../ui';
 import { useCurrentHour, useIsForecastStale, type Forecast } from '../../weather/forecast';
 import { ChartLegend, ForecastUpdateNote, isLoggedNear, PressureChart, useChartEntries } from '../pressure-chart';
 import { CurrentPressure } from './CurrentPressure';
@@ -38,7 +38,7 @@ function ForecastLengthButton({ dayCount }: { dayCount: number }): ReactNode {
       <Text variant="label" color="accent">
         {isPro ? t('today.showSpan', { span }) : span}
       </Text>
-      {!isPro && <Badge tone="accent" label={t('common.pro')} />}
+      {!isPro && <ProBadge />}
     </Touchable>
   );
 }
