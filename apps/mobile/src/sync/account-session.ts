@@ -68,7 +68,7 @@ export async function openAccountSession(dependencies: SessionDependencies): Pro
   let engine = createEngine();
   let queuedSync: Promise<void> | null = null;
 
-  /** The token goes last. An interruption in the other order would upload the data to a new account. */
+  /** The token is deleted last. An interruption in the other order would upload the data to a new account. */
   async function erasePhone(): Promise<void> {
     engine.cancelSync();
     try {

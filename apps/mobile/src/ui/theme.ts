@@ -7,7 +7,7 @@ const lightColors = {
   /** Controls and tracks on a surface or on the background. */
   fill: '#E4E8E5',
   separator: '#D8DDDA',
-  /** Boundaries of controls: 3:1 against both grounds. */
+  /** Boundaries of controls: 3:1 against `background` and `surface`. */
   outline: '#7C8783',
   text: '#17201D',
   secondaryText: '#525E5A',

@@ -1,6 +1,6 @@
 import type { PressureSeries } from '../pressure';
 
-/** A calm day must look calm. */
+/** Prevents the axis from magnifying a small variation. */
 const MIN_SPAN_TENTHS = 100;
 /** Keeps the line and its markers off the edges. */
 const SPAN_MARGIN_FACTOR = 1.25;

@@ -23,7 +23,7 @@ const saveLocation = (diary, name) =>
     createdAt: NOW,
   });
 
-it('gives back equal entries, also after every entry was deleted, and changes nothing when repeated', async () => {
+it('restores equal entries, also after every entry was deleted, and changes nothing when repeated', async () => {
   await fc.assert(
     fc.asyncProperty(entriesArbitrary, async (entries) => {
       const [source, target] = [await openMemoryDiary(), await openMemoryDiary()];

@@ -33,7 +33,7 @@ async function importText(diary, text, now = NOW) {
   );
 }
 
-it('gives back equal entries after a CSV export, and adds nothing when repeated', async () => {
+it('restores equal entries after a CSV export, and adds nothing when repeated', async () => {
   await fc.assert(
     fc.asyncProperty(entriesArbitrary, fc.constantFrom('en', 'ja'), async (entries, language) => {
       const [source, target] = [await openMemoryDiary(), await openMemoryDiary()];

@@ -14,7 +14,7 @@ const FACE_POSITIONS = [
   { face: 4, x: 284, y: 42 },
 ] as const;
 
-/** The idea of the app in the vocabulary of its charts: a pressure line, a shaded drop and three logs. */
+/** A pressure line, a shaded drop and three logs. */
 export function Illustration(): ReactNode {
   const { colors } = useTheme();
   return (

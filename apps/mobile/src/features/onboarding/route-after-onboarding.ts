@@ -7,7 +7,7 @@ import type { StoredValue } from '../../storage/value-store';
 const routeSchema = z.enum(['Import', 'Account']).nullable();
 export type RouteAfterOnboarding = z.infer<typeof routeSchema>;
 
-/** These routes exist only once Onboarding is complete, so the choice waits here until then. */
+/** These routes exist only once Onboarding is complete, so the choice is stored until then. */
 export const ROUTE_AFTER_ONBOARDING: StoredValue<RouteAfterOnboarding> = {
   store: 'preferences',
   key: 'routeAfterOnboarding',

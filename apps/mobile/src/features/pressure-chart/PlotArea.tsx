@@ -13,7 +13,7 @@ import { ChartGestures, type RangeUpdate } from './ChartGestures';
 import { NowCursor, ScrubCursor } from './Cursors';
 import { FaceMarkers } from './FaceMarkers';
 import { findNearestMarker, MAX_FACE_MARKER_COUNT, type Marker, type Point } from './markers';
-import { createPlot, findVisibleDrops, placeMarkers } from './plot';
+import { createPlot, findVisibleDrops, layOutMarkers } from './plot';
 import { PlotCanvas } from './PlotCanvas';
 import { useChartSummary } from './use-chart-summary';
 
@@ -41,7 +41,7 @@ export function PlotArea(props: PressureChartProps & { width: number; height: nu
   const navigation = useRootNavigation();
   const { unit } = useFormatter();
   const [scrub, setScrub] = useState<{ hour: number; range: HourRange } | null>(null);
-  // The pressure axis holds still during a gesture, and fits the new range afterwards.
+  // The pressure axis is fixed during a gesture, and fits the new range afterwards.
   const [gestureStartRange, setGestureStartRange] = useState<HourRange | null>(null);
   const fittedRange = gestureStartRange ?? range;
   // Creating the canvas is the slowest part of a launch, so it renders at low priority, after the controls.
@@ -52,7 +52,7 @@ export function PlotArea(props: PressureChartProps & { width: number; height: nu
     [series, range, fittedRange, timeZone, unit, width, height, fontScale],
   );
   const drops = useMemo(() => findVisibleDrops(series, range, dropRule), [series, range, dropRule]);
-  const markers = useMemo(() => placeMarkers(plot, entries, cell), [plot, entries, cell]);
+  const markers = useMemo(() => layOutMarkers(plot, entries, cell), [plot, entries, cell]);
   const areFacesShown = markers.length <= MAX_FACE_MARKER_COUNT;
   const summary = useChartSummary(plot, drops, entries);
   const openEntry = useCallback((entryId: string) => navigation.navigate('EntryEditor', { entryId }), [navigation]);

@@ -1,7 +1,7 @@
 import { getDayHours, HOUR_MS } from '@pressure-log/core/time';
 import { describe, expect, it } from 'vitest';
 import { findNearestMarker } from './markers';
-import { createPlot, placeMarkers } from './plot';
+import { createPlot, layOutMarkers } from './plot';
 import { createPressureAxis } from './pressure-axis';
 
 const DENVER = { lat: 39.75, lon: -105 };
@@ -64,7 +64,7 @@ describe('createPressureAxis', () => {
   });
 });
 
-describe('placeMarkers', () => {
+describe('layOutMarkers', () => {
   it.each([
     { scenario: 'between two hours of the line', hourOffset: 0.5, cell: DENVER, expected: 50 },
     { scenario: 'from a nearby cell on the line', hourOffset: 0, cell: { lat: 40, lon: -105.25 }, expected: 75 },
@@ -73,7 +73,7 @@ describe('placeMarkers', () => {
   ])('puts an entry $scenario', ({ hourOffset, cell, expected }) => {
     const plot = createDenverPlot('2027-01-13', (index) => [8300, 8350][index] ?? null);
     const entry = { face: 2, cell, loggedFor: (plot.range.startHour + hourOffset) * HOUR_MS };
-    expect(placeMarkers(plot, [entry], DENVER)[0].y).toBeCloseTo(expected);
+    expect(layOutMarkers(plot, [entry], DENVER)[0].y).toBeCloseTo(expected);
   });
 });
 

@@ -80,7 +80,7 @@ export function createPlot(options: PlotOptions): Plot {
 }
 
 /** Places each entry on the line, or on the bottom edge if the line does not apply to it. Worse faces come last. */
-export function placeMarkers(plot: Plot, entries: readonly Entry[], cell: GridCell): Marker[] {
+export function layOutMarkers(plot: Plot, entries: readonly Entry[], cell: GridCell): Marker[] {
   return entries
     .map((entry) => {
       const hour = entry.loggedFor / HOUR_MS;
