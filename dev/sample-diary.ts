@@ -1,6 +1,14 @@
 import { createEntryFields, readEntryPressure, type Entry, type EntryFields } from '@pressure-log/core/entries';
 import { classifyDay, type GridCell, type PressureSeries } from '@pressure-log/core/pressure';
-import { addDays, getDayHours, listDates, MINUTE_MS, toInstant, toLocalDate } from '@pressure-log/core/time';
+import {
+  addDays,
+  getDayHours,
+  getTrailingRange,
+  listDates,
+  MINUTE_MS,
+  toInstant,
+  toLocalDate,
+} from '@pressure-log/core/time';
 import { parse as parseUuid, v5 as createNamedUuid } from 'uuid';
 
 type Details = Pick<EntryFields, 'face'> & Partial<EntryFields>;
@@ -37,7 +45,7 @@ interface SampleDiaryOptions {
 /** Returns an invented diary that is worse on drop days. IDs derive from dates, so loading it twice adds nothing. */
 export function createSampleDiary({ cell, timeZone, series, now, dayCount }: SampleDiaryOptions): Entry[] {
   const today = toLocalDate(now, timeZone);
-  return listDates({ startDate: addDays(today, -dayCount), endDate: addDays(today, -1) }).flatMap((date) => {
+  return listDates(getTrailingRange(addDays(today, -1), dayCount)).flatMap((date) => {
     const id = createNamedUuid(`sample-diary:${date}`, createNamedUuid.URL);
     const getFraction = (byteIndex: number): number => parseUuid(id)[byteIndex]! / 256;
     const isDropDay = (dayOffset: number): boolean =>

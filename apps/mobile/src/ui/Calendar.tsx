@@ -1,5 +1,5 @@
-import { isDateInRange, listCalendarWeeks } from '@pressure-log/core/summary';
-import type { DateRange, LocalDate } from '@pressure-log/core/time';
+import { listCalendarWeeks } from '@pressure-log/core/summary';
+import { isDateInRange, type DateRange, type LocalDate } from '@pressure-log/core/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../i18n/use-formatter';

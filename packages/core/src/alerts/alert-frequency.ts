@@ -1,10 +1,10 @@
 import { COUNT_WINDOW_DAYS } from '../counts';
 import { classifyDay, findDrops, type AlertRule, type PressureSeries } from '../pressure';
-import { addDays, getDayHours, listDates, type HourRange, type LocalDate } from '../time';
+import { addDays, getDayHours, getTrailingRange, listDates, type HourRange, type LocalDate } from '../time';
 
 /** Returns the hours of each of the 90 days before `today` that has enough data to be classified. */
 export function listRecentDayHours(series: PressureSeries, today: LocalDate, timeZone: string): HourRange[] {
-  return listDates({ startDate: addDays(today, -COUNT_WINDOW_DAYS), endDate: addDays(today, -1) })
+  return listDates(getTrailingRange(addDays(today, -1), COUNT_WINDOW_DAYS))
     .map((date) => getDayHours(date, timeZone))
     .filter((dayHours) => classifyDay(series, dayHours).isDropDay !== null);
 }

@@ -20,7 +20,7 @@ import {
   type PressureSeries,
 } from '../pressure';
 import { idSchema, instantSchema, localDateSchema } from '../schema';
-import { addDays, getDayHours, listDates, toEpochHour, toLocalDate, type LocalDate } from '../time';
+import { addDays, getDayHours, getTrailingRange, listDates, toEpochHour, toLocalDate, type LocalDate } from '../time';
 import { getAlertInputHours } from './alert';
 import { ALERT_KINDS } from './schedule';
 
@@ -90,7 +90,7 @@ export function listMonitoredDays(inputs: {
 }): MonitoredDay[] {
   const { history, windowDays, currentLocation, today } = inputs;
   const setupDate = toLocalDate(currentLocation.createdAt, currentLocation.timeZone);
-  return listDates({ startDate: addDays(today, -COUNT_WINDOW_DAYS), endDate: addDays(today, -1) })
+  return listDates(getTrailingRange(addDays(today, -1), COUNT_WINDOW_DAYS))
     .filter((date) => date > setupDate || history.events.some((event) => event.dropDate <= date))
     .map((date) => {
       const diaryDay = windowDays.find((day) => day.date === date) ?? null;

@@ -2,8 +2,8 @@ import groupBy from 'lodash/groupBy';
 import mean from 'lodash/mean';
 import meanBy from 'lodash/meanBy';
 import type { ClassifiedDay } from '../counts';
-import { isDateInRange, type RangeSummary } from '../summary';
-import { HOUR_MS, listDates, MINUTE_MS, toLocalDate, type LocalDate } from '../time';
+import type { RangeSummary } from '../summary';
+import { HOUR_MS, isDateInRange, listDates, MINUTE_MS, toLocalDate, type LocalDate } from '../time';
 
 /** Sleep that ends at 18:00 or later belongs to the next date, so a night that spans midnight stays whole. */
 const SLEEP_DATE_OFFSET_MS = 6 * HOUR_MS;

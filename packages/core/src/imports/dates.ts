@@ -1,13 +1,5 @@
 import moment from 'moment';
-import {
-  applyUtcOffset,
-  DAY_MS,
-  fromEpochDay,
-  MINUTE_MS,
-  type LocalDate,
-  type LocalDateTime,
-  type LocalTime,
-} from '../time';
+import { applyUtcOffset, DAY_MS, fromEpochDay, MINUTE_MS, type LocalDate, type LocalTime } from '../time';
 import { RowError, type ReportProgress } from './model';
 import { processItems } from './process-items';
 
@@ -109,10 +101,6 @@ export function parseTimestamp(cell: string, order: DateOrder): Timestamp {
   const offsetText = timeMatch[4]?.replace(/utc/i, 'Z');
   const utcOffsetMinutes = offsetText === undefined ? undefined : moment.utc(0).utcOffset(offsetText).utcOffset();
   return { date, time: parseTime(cell), utcOffsetMinutes };
-}
-
-export function toInstantAtOffset({ date, time }: LocalDateTime, utcOffsetMinutes: number): number {
-  return Date.parse(`${date}T${time}:00Z`) - utcOffsetMinutes * MINUTE_MS;
 }
 
 /**

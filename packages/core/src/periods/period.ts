@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, localDateSchema } from '../schema';
-import { addDays, listDates, type DateRange, type LocalDate } from '../time';
+import { addDays, isDateInRange, listDates, type DateRange, type LocalDate } from '../time';
 
 /** After this many days, a period without an end date is assumed to have ended on an unknown date. */
 const MAX_ONGOING_DAYS = 14;
@@ -67,7 +67,5 @@ export function listPeriodDates(periods: readonly Period[], range: DateRange, to
     const lastsUntilToday = isPeriodOngoing(period, today) && periods.every((other) => other.startDate <= startDate);
     return { startDate, endDate: endDate ?? (lastsUntilToday ? today : startDate) };
   });
-  return listDates(range).filter((date) =>
-    periodRanges.some(({ startDate, endDate }) => startDate <= date && date <= endDate),
-  );
+  return listDates(range).filter((date) => periodRanges.some((periodRange) => isDateInRange(date, periodRange)));
 }

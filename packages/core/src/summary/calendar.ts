@@ -33,7 +33,3 @@ export function listCalendarWeeks(range: DateRange, firstDayOfWeek: number): Loc
   }
   return weeks;
 }
-
-export function isDateInRange(date: LocalDate, { startDate, endDate }: DateRange): boolean {
-  return date >= startDate && date <= endDate;
-}

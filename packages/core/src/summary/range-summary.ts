@@ -15,7 +15,7 @@ import {
 } from '../entries';
 import { isAcuteDose, MEDICATION_GROUP_BY_CLASS, type MedicationGroup } from '../medication';
 import { foldMedicineName } from '../medicines';
-import { fromEpochDay, toEpochDay, type DateRange, type LocalDate } from '../time';
+import { countDates, fromEpochDay, type DateRange, type LocalDate } from '../time';
 
 export type SummaryEntry = EntryTime & Pick<EntryFields, 'face' | 'symptoms' | 'doses' | 'tags' | 'impact'>;
 
@@ -70,7 +70,7 @@ export function summarizeRange(entries: readonly SummaryEntry[], range: DateRang
   return {
     startDate: range.startDate,
     endDate: range.endDate,
-    dayCount: Math.max(0, toEpochDay(range.endDate) - toEpochDay(range.startDate) + 1),
+    dayCount: countDates(range),
     loggedDays: days,
     loggedDayCount: days.length,
     unwellDayCount: countDays((day) => day.isUnwell),

@@ -1,7 +1,14 @@
 /** The only module that resolves UTC offsets. It avoids Intl because the tzdata of a runtime can be years old. */
 import moment from 'moment-timezone';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type HourRange } from './durations';
-import { addDays, applyUtcOffset, type DateRange, type LocalDate, type LocalDateTime } from './local-date';
+import {
+  addDays,
+  applyUtcOffset,
+  toInstantAtOffset,
+  type DateRange,
+  type LocalDate,
+  type LocalDateTime,
+} from './local-date';
 
 export function isKnownTimeZone(timeZone: string): boolean {
   // moment-timezone indexes a plain object, so names such as "constructor" must not reach it.
@@ -28,8 +35,8 @@ export function toLocalDate(instant: number, timeZone: string): LocalDate {
  * Converts a wall-clock reading to epoch milliseconds. A repeated time resolves to its first occurrence, and a
  * skipped time moves forward by the length of the gap.
  */
-export function toInstant({ date, time }: LocalDateTime, timeZone: string): number {
-  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+export function toInstant(dateTime: LocalDateTime, timeZone: string): number {
+  const wallClockMs = toInstantAtOffset(dateTime, 0);
   const earlierOffset = getUtcOffsetMinutes(wallClockMs - DAY_MS, timeZone);
   const laterOffset = getUtcOffsetMinutes(wallClockMs + DAY_MS, timeZone);
   const isValidOffset = (offset: number): boolean =>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { coordinatesSchema } from '../pressure';
 import { localDateSchema } from '../schema';
-import { DAY_MS, HOURS_PER_DAY, toEpochDay, type HourRange } from '../time';
+import { countDates, DAY_MS, HOURS_PER_DAY, toEpochDay, type HourRange } from '../time';
 
 /** The most days that one `GET /weather/pressure` request can span with `startDate` and `endDate` (UTC dates). */
 export const MAX_PRESSURE_RANGE_DAYS = 400;
@@ -37,7 +37,7 @@ export const pressureQuerySchema = coordinatesQuerySchema
     if (endDate === undefined) return addIssue('endDate', 'Required with startDate');
     if ((pastDays ?? forecastDays) !== undefined)
       addIssue('startDate', 'Cannot be combined with pastDays or forecastDays');
-    const dayCount = toEpochDay(endDate) - toEpochDay(startDate) + 1;
+    const dayCount = countDates({ startDate, endDate });
     if (dayCount < 1 || dayCount > MAX_PRESSURE_RANGE_DAYS) {
       addIssue('endDate', `Expected a range of 1 to ${MAX_PRESSURE_RANGE_DAYS} days from startDate`);
     }

@@ -3,6 +3,7 @@ import {
   addDays,
   getDateRangeHours,
   getDayHours,
+  getTrailingRange,
   HOUR_MS,
   HOURS_PER_DAY,
   toLocalDate,
@@ -27,7 +28,7 @@ export function getGraphBounds({ today, currentHour, timeZone }: GraphTime, tier
 
 /** Returns the `dayCount` local days that end with `endDate`. */
 export function getDaysRange(endDate: LocalDate, dayCount: number, timeZone: string): HourRange {
-  return getDateRangeHours({ startDate: addDays(endDate, 1 - dayCount), endDate }, timeZone);
+  return getDateRangeHours(getTrailingRange(endDate, dayCount), timeZone);
 }
 
 /** Moves `range` inside `bounds`, and shortens it only if it is longer than they are. */

@@ -1,6 +1,5 @@
-import type { LocalDate, LocalTime } from '../../time';
+import { toInstantAtOffset, type LocalDate, type LocalTime } from '../../time';
 import { joinNoteLines } from '../cells';
-import { toInstantAtOffset } from '../dates';
 import type { ImportRow, Rating } from '../model';
 import { convertRating } from '../rating-scale';
 import { matchSymptoms } from '../symptoms';

@@ -1,9 +1,10 @@
 import geohash from 'ngeohash';
 import type { EntryFields } from '../../entries';
 import { snapToGrid } from '../../pressure';
+import { toInstantAtOffset } from '../../time';
 import { joinNoteLines, parseBoundedNumber, parseDoseList, splitList } from '../cells';
 import { findColumn, findRowWithColumns, readCell } from '../csv';
-import { parseTimestamp, toInstantAtOffset } from '../dates';
+import { parseTimestamp } from '../dates';
 import { ImportFileError, RowError, type Rating } from '../model';
 import { matchSymptoms } from '../symptoms';
 import type { ImportTable, RowReader } from './format';

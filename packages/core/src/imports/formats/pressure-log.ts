@@ -3,11 +3,11 @@ import { CSV_COLUMNS, parseCsvDoses, parseCsvText, type CsvColumn } from '../../
 import { MAX_PLAUSIBLE_HECTOPASCALS, MIN_PLAUSIBLE_HECTOPASCALS, snapToGrid, toPressureTenths } from '../../pressure';
 import { idSchema, removeUnstorableCharacters } from '../../schema';
 import { LANGUAGES } from '../../settings';
-import { MINUTE_MS, toEpochHour, type LocalDateTime } from '../../time';
+import { MINUTE_MS, toEpochHour, toInstantAtOffset, type LocalDateTime } from '../../time';
 import { VOCABULARY } from '../../vocabulary';
 import { joinNoteLines, parseBoundedNumber, parseNumber, splitList, toKey } from '../cells';
 import { findColumn, findRowWithColumns, readCell, requireColumn } from '../csv';
-import { parseTime, parseTimestamp, toInstantAtOffset, type DateOrder } from '../dates';
+import { parseTime, parseTimestamp, type DateOrder } from '../dates';
 import { RowError } from '../model';
 import type { ImportTable, RowReader } from './format';
 

@@ -1,7 +1,8 @@
 import type { EntryFields } from '../../entries';
+import { toInstantAtOffset } from '../../time';
 import { joinNoteLines, parseBoundedNumber, parseDoseList, splitList } from '../cells';
 import { findColumn, readCell } from '../csv';
-import { parseTime, parseTimestamp, toInstantAtOffset } from '../dates';
+import { parseTime, parseTimestamp } from '../dates';
 import { ImportFileError } from '../model';
 import { convertRating, getMinRating } from '../rating-scale';
 import { matchSymptoms } from '../symptoms';

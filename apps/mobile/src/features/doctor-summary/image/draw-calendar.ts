@@ -1,5 +1,5 @@
-import { DAYS_PER_WEEK, getDayOfMonth, isDateInRange, listCalendarWeeks } from '@pressure-log/core/summary';
-import type { LocalDate } from '@pressure-log/core/time';
+import { DAYS_PER_WEEK, getDayOfMonth, listCalendarWeeks } from '@pressure-log/core/summary';
+import { isDateInRange, type LocalDate } from '@pressure-log/core/time';
 import type { SkPoint } from '@shopify/react-native-skia';
 import type { Formatter } from '../../../i18n/formatter';
 import type { ColorName } from '../../../ui';
