@@ -9,6 +9,7 @@ import { CHANGE_WINDOW_HOURS, findDrops, sliceSeries, type AlertRule } from '@pr
 import { HOUR_MS, HOURS_PER_DAY, toEpochHour, toLocalDateTime } from '@pressure-log/core/time';
 import { MAX_SERIES_AGE_MS } from '@pressure-log/core/weather';
 import type { TFunction } from 'i18next';
+import { formatLocationName } from '../../i18n/format-location-name';
 import type { Formatter } from '../../i18n/formatter';
 import type { Forecast } from '../../weather/forecast';
 
@@ -76,7 +77,7 @@ export function createSnapshot(options: SnapshotOptions): PressureSnapshot | nul
   const updated = toLocalDateTime(forecast.updatedAt, timeZone);
   return {
     formatVersion: SNAPSHOT_FORMAT_VERSION,
-    locationName: options.locationName || t('common.currentLocation'),
+    locationName: formatLocationName(t, options.locationName),
     unit: formatter.unit,
     hasWidgetGraph: options.hasWidgetGraph,
     staleTime: forecast.updatedAt + MAX_SERIES_AGE_MS,

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatLocationName } from '../../i18n/format-location-name';
 import { useLocations, useNow, useTimeZone } from '../../services/hooks';
 import { Card, Chip, DateField, FieldError, Text, TimeField, WrapRow } from '../../ui';
 import { useDraftError } from './use-draft-error';
@@ -13,7 +14,7 @@ import { useDraftError } from './use-draft-error';
 function LocationChips({ originalCell }: { originalCell: EntryFields['cell'] }): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useController<EntryDraft, 'cell'>({ name: 'cell' }).field;
-  const candidates = useLocations().map(({ cell, name }) => ({ cell, label: name || t('common.currentLocation') }));
+  const candidates = useLocations().map(({ cell, name }) => ({ cell, label: formatLocationName(t, name) }));
   if (originalCell !== null) candidates.push({ cell: originalCell, label: t('entryEditor.originalLocation') });
   const options = uniqBy(candidates, ({ cell }) => getCellKey(cell));
   if (options.length < 2) return null;

@@ -9,6 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/context';
 import {
@@ -30,7 +31,7 @@ import { RenameDialog } from './RenameDialog';
 function NameRow({ location, onDelete }: { location: Location; onDelete?: () => void }): ReactNode {
   const { t } = useTranslation();
   const [isRenaming, setIsRenaming] = useState(false);
-  const name = location.name || t('common.currentLocation');
+  const name = formatLocationName(t, location.name);
   return (
     <View testID="location-row" style={styles.nameRow}>
       <Text variant="headline" style={styles.name}>

@@ -5,6 +5,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatLocationName } from '../../i18n/format-location-name';
 import { useRootNavigation } from '../../navigation/routes';
 import { useLocations, useTier } from '../../services/hooks';
 import { Button, Dialog, DialogList, Icon, RadioRow, spacing, Text, Touchable } from '../../ui';
@@ -31,7 +32,7 @@ export function LocationSwitcher({ testID, location, onSelect }: LocationSwitche
   const navigation = useRootNavigation();
   const locations = useAvailableLocations();
   const [isOpen, setIsOpen] = useState(false);
-  const name = location.name || t('common.currentLocation');
+  const name = formatLocationName(t, location.name);
 
   function openLocations(): void {
     setIsOpen(false);
@@ -64,7 +65,7 @@ export function LocationSwitcher({ testID, location, onSelect }: LocationSwitche
               <RadioRow
                 key={option.id}
                 icon={option.followsDevice ? Navigation : MapPin}
-                title={option.name || t('common.currentLocation')}
+                title={formatLocationName(t, option.name)}
                 subtitle={option.id === CURRENT_LOCATION_ID && option.name ? t('common.currentLocation') : undefined}
                 isSelected={option.id === location.id}
                 onSelect={() => selectLocation(option.id)}

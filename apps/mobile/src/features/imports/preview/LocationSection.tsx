@@ -3,6 +3,7 @@ import type { LocationFields } from '@pressure-log/core/locations';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatLocationName } from '../../../i18n/format-location-name';
 import { useLocations } from '../../../services/hooks';
 import { Button, Dialog, DialogList, ListRow, ListSection, TextField } from '../../../ui';
 import { LocationSearchResults } from '../../locations';
@@ -36,7 +37,7 @@ function LocationDialog({
             <ListRow
               key={location.id}
               icon={MapPin}
-              title={location.name || t('common.currentLocation')}
+              title={formatLocationName(t, location.name)}
               onPress={() => onSelect(location)}
             />
           ))}
@@ -74,7 +75,7 @@ export function LocationSection({
         <ListRow
           testID="import-location"
           icon={MapPin}
-          title={location ? location.name || t('common.currentLocation') : t('dataImport.location.choose')}
+          title={location ? formatLocationName(t, location.name) : t('dataImport.location.choose')}
           subtitle={location?.timeZone.replaceAll('_', ' ')}
           onPress={() => setIsDialogOpen(true)}
         />
