@@ -1,2 +1,3 @@
 export * from './tier-limits';
 export * from './cached-entitlement';
+export * from './visible-ranges';

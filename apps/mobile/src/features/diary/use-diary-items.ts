@@ -1,5 +1,5 @@
 import { groupNewestEntriesByDay } from '@pressure-log/core/entries';
-import { toEpochDay } from '@pressure-log/core/time';
+import { getEarliestDiaryEpochDay } from '@pressure-log/core/tiers';
 import { useMemo, useState } from 'react';
 import { useEntries, useTier, useToday } from '../../services/hooks';
 import type { DiaryEntry } from '../../storage/diary';
@@ -21,10 +21,8 @@ interface DiaryItems {
 export function useDiaryItems(): DiaryItems {
   const entries = useEntries();
   const today = useToday();
-  const { diaryHistoryDays } = useTier();
   const [minEntryCount, setMinEntryCount] = useState(PAGE_ENTRY_COUNT);
-  // Includes the date 30 days ago: the editor accepts it, and a log must not vanish when it is saved.
-  const earliestEpochDay = toEpochDay(today) - (diaryHistoryDays ?? Infinity);
+  const earliestEpochDay = getEarliestDiaryEpochDay(today, useTier());
 
   return useMemo(() => {
     const { days, olderEntries } = groupNewestEntriesByDay(entries, { minEntryCount, earliestEpochDay });

@@ -1,7 +1,7 @@
-import { TIER_LIMITS } from '@pressure-log/core/tiers';
+import { getGraphBounds, TIER_LIMITS } from '@pressure-log/core/tiers';
 import { getDayHours } from '@pressure-log/core/time';
 import { expect, it } from 'vitest';
-import { clampRange, getAdjacentRange, getGraphBounds } from './graph-range';
+import { clampRange, getAdjacentRange } from './graph-range';
 
 const timeZone = 'America/Denver';
 

@@ -1,8 +1,6 @@
-import type { TierLimits } from '@pressure-log/core/tiers';
 import {
   addDays,
   getDateRangeHours,
-  getDayHours,
   getTrailingRange,
   HOUR_MS,
   HOURS_PER_DAY,
@@ -11,20 +9,6 @@ import {
   type LocalDate,
 } from '@pressure-log/core/time';
 import clamp from 'lodash/clamp';
-
-interface GraphTime {
-  today: LocalDate;
-  currentHour: number;
-  timeZone: string;
-}
-
-/** Returns the hours that a tier may see. */
-export function getGraphBounds({ today, currentHour, timeZone }: GraphTime, tier: TierLimits): HourRange {
-  return {
-    startHour: getDayHours(addDays(today, -tier.graphHistoryDays), timeZone).startHour,
-    endHour: currentHour + tier.forecastDays * HOURS_PER_DAY,
-  };
-}
 
 /** Returns the `dayCount` local days that end with `endDate`. */
 export function getDaysRange(endDate: LocalDate, dayCount: number, timeZone: string): HourRange {

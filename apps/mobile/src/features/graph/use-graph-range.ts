@@ -1,10 +1,11 @@
+import { getGraphBounds } from '@pressure-log/core/tiers';
 import { toLocalDate, type HourRange } from '@pressure-log/core/time';
 import { useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/context';
 import { useTier } from '../../services/hooks';
 import { useCurrentHour } from '../../weather/forecast';
-import { clampRange, getDaysRange, getGraphBounds } from './graph-range';
+import { clampRange, getDaysRange } from './graph-range';
 
 const DEFAULT_DAY_COUNT = 7;
 
