@@ -41,6 +41,15 @@ function closeConnectionsOnShutdown(app: HttpApp): void {
   });
 }
 
+/** Many clients send the JSON content type with every request, and Fastify's own parser then rejects an empty body. */
+function acceptEmptyJsonBodies(app: HttpApp): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') done(null);
+    else void parseJson(request, body, done);
+  });
+}
+
 export async function createHttpApp({ authenticateRequest, config, logger }: FeatureContext): Promise<HttpApp> {
   const loggerInstance: FastifyBaseLogger = logger;
   const app = fastify({
@@ -56,6 +65,7 @@ export async function createHttpApp({ authenticateRequest, config, logger }: Fea
   app.decorateRequest('accountId', '');
   app.decorateRequest('sessionId', '');
   closeConnectionsOnShutdown(app);
+  acceptEmptyJsonBodies(app);
   await app.register(helmet);
   // Keeps tokens and entries out of the phone's HTTP cache. A cacheable route replaces the header.
   app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));

@@ -61,6 +61,14 @@ it('names the invalid field of a request', async () => {
   expect([status, body.message]).toEqual([400, expect.stringContaining('refreshToken')]);
 });
 
+it.each([
+  { path: '/dev/jobs', expected: 200 },
+  { path: '/auth/refresh', expected: 400 },
+])('treats an empty JSON body of POST $path as absent', async ({ path, expected }) => {
+  const { status } = await server.sendRequest('POST', path, { headers: { 'content-type': 'application/json' } });
+  expect(status).toBe(expected);
+});
+
 it('logs route patterns without queries, headers or bodies', async () => {
   await server.sendRequest('GET', '/weather/pressure?lat=35.75&lon=139.75', { accessToken: 'private-token' });
   await server.sendRequest('GET', '/private-path?lat=35.75');
