@@ -1,6 +1,7 @@
 import { chromium, type Browser } from '@playwright/test';
 import { build, mergeConfig, preview } from 'vite';
 import which from 'which';
+import { StartupError } from '../apps/server/src/config';
 import { createApiProxy, createViteConfig } from './vite-config';
 
 /** Builds the browser entry in production mode, as the tests, benchmarks and screenshots use it. */
@@ -21,9 +22,13 @@ export async function serveWebApp(
   return { url: webServer.resolvedUrls!.local[0]!, close: () => webServer.close() };
 }
 
+export async function findChromiumPath(): Promise<string> {
+  const command = process.env.CHROMIUM_PATH || 'chromium';
+  return which(command).catch(() => {
+    throw new StartupError(`Cannot find ${command}. Set CHROMIUM_PATH to a Chromium or Chrome executable.`);
+  });
+}
+
 export async function launchChromium(): Promise<Browser> {
-  const executablePath = process.env.CHROMIUM_PATH || (await which('chromium', { nothrow: true }));
-  if (!executablePath)
-    throw new Error('chromium is not on PATH. Set CHROMIUM_PATH to a Chromium or Chrome executable.');
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath: await findChromiumPath() });
 }

@@ -1,14 +1,23 @@
 import { existsSync } from 'node:fs';
 import pg from 'pg';
+import { z } from 'zod';
+import { parseEnvironment } from '../../apps/server/src/config';
 import { createConnectionError } from '../../apps/server/src/database/connection';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/pressure_log';
 const UNKNOWN_DATABASE_CODE = '3D000';
 
+const databaseUrlSchema = z
+  .url({
+    protocol: /^postgres(ql)?$/,
+    error: 'Expected postgres://user:password@host:port/database, with special characters percent-encoded',
+  })
+  .default(DEFAULT_DATABASE_URL);
+
 /** Loads `.env`, whose values do not override the environment, and returns DATABASE_URL or its default. */
 export function loadDatabaseUrl(): string {
   if (existsSync('.env')) process.loadEnvFile();
-  return process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  return parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }), process.env).DATABASE_URL;
 }
 
 export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {

@@ -19,6 +19,7 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 const CONNECTION_FAILURE_CAUSES: Record<string, string> = {
   ECONNREFUSED: 'no server is listening at that address. Start PostgreSQL',
   ENOTFOUND: 'the host name is unknown. Correct the host',
+  ERR_INVALID_URL: 'it is not a valid URL. Percent-encode special characters in the password',
   '28P01': 'the user name or password was rejected. Correct them',
   '3D000': 'the database does not exist. Create it',
 };
