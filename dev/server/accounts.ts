@@ -1,8 +1,9 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { createEntryFields, entryFieldsSchema } from '@pressure-log/core/entries';
 import { coordinatesSchema, snapToGrid } from '@pressure-log/core/pressure';
 import { idSchema, instantSchema } from '@pressure-log/core/schema';
 import { MAX_SYNC_RECORD_COUNT, type SyncRecord } from '@pressure-log/core/sync';
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { lockAccount, toAccountState, type AccountsDependencies, type Email } from '../../apps/server/src/accounts';
 import { accounts } from '../../apps/server/src/database/schema/accounts';
@@ -13,6 +14,8 @@ import type { StandIn } from './stand-in';
 import { devInstantSchema } from './time-control';
 
 const MAX_SEED_BODY_BYTES = 50 * 1024 * 1024;
+const CONSENT_TIMEOUT_MS = 5000;
+const CONSENT_POLL_INTERVAL_MS = 50;
 
 const accountParamsSchema = z.object({ id: idSchema });
 const boundedInstantSchema = devInstantSchema.pipe(instantSchema);
@@ -46,6 +49,14 @@ export function createAccountsStandIn({ database, clock }: AdapterContext): Stan
     }
   }
 
+  /** A phone sends the consent of Onboarding with its first sync, shortly after it has created the account. */
+  async function waitForConsent(id: string): Promise<void> {
+    const timeout = AbortSignal.timeout(CONSENT_TIMEOUT_MS);
+    const condition = and(eq(accounts.id, id), eq(accounts.consentGiven, true));
+    while (!timeout.aborted && (await database.$count(accounts, condition)) === 0)
+      await delay(CONSENT_POLL_INTERVAL_MS);
+  }
+
   async function storeEntries(accountId: string, records: SyncRecord[]): Promise<void> {
     await database.transaction(async (transaction) => {
       for (let index = 0; index < records.length; index += MAX_SYNC_RECORD_COUNT) {
@@ -74,6 +85,7 @@ export function createAccountsStandIn({ database, clock }: AdapterContext): Stan
         { bodyLimit: MAX_SEED_BODY_BYTES, schema: { params: accountParamsSchema, body: z.array(seedEntrySchema) } },
         async ({ params, body }) => {
           await requireAccount(params.id);
+          await waitForConsent(params.id);
           const records = body.map(createEntryRecord);
           await storeEntries(params.id, records);
           return records.map(({ id }) => ({ id }));

@@ -51,6 +51,8 @@ export function useOnboarding(): Onboarding {
     skipDeviceLocation,
     submitChoices({ hasConsent, nextRoute }) {
       setStep('permission');
+      // Creates the account while the location is being found. After a failure, the first sync creates it.
+      session.runAuthenticated(async () => {}).catch(() => {});
       reportWriteFailure(
         Promise.all([session.setConsent(hasConsent), preferences.setValue(ROUTE_AFTER_ONBOARDING, nextRoute)])
           .then(locateDevice)
