@@ -50,7 +50,7 @@ function generateSeries(cell: GridCell, { startHour, endHour }: HourRange): Pres
 /** Returns a fixed function of the cell and of absolute time, unless the cell's series was replaced. */
 export class FakeWeatherSource implements WeatherSource {
   private readonly replacedSeriesByCell = new Map<string, PressureSeries>();
-  private replacementCount = 0;
+  replacementCount = 0;
 
   constructor(private readonly clock: Clock) {}
 

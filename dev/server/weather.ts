@@ -43,12 +43,18 @@ export function createWeatherStandIn(context: AdapterContext): StandIn<WeatherDe
   if (GFS_BASE_URL) {
     // Development contacts only the servers that were named, so the fallback does not default to its public bucket.
     const environment = { ...context.environment, ECMWF_BASE_URL: ECMWF_BASE_URL || GFS_BASE_URL };
-    return { dependencies: createWeatherAdapters({ ...context, environment }), registerRoutes() {} };
+    return {
+      dependencies: createWeatherAdapters({ ...context, environment }),
+      registerRoutes(app) {
+        app.get('/dev/pressure', () => ({ replacementCount: 0 }));
+      },
+    };
   }
   const weatherSource = new FakeWeatherSource(context.clock);
   return {
     dependencies: { weatherSource, async ingestWeather() {} },
     registerRoutes(app) {
+      app.get('/dev/pressure', () => ({ replacementCount: weatherSource.replacementCount }));
       app.put('/dev/pressure', { bodyLimit: MAX_BODY_BYTES, schema: { body: replacementSchema } }, ({ body }) => {
         const cell = snapToGrid(body);
         weatherSource.replaceSeries(cell, buildSeries(body.hourly));
