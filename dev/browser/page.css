@@ -12,6 +12,19 @@ html {
   display: flex;
   overflow: hidden;
 }
+#root:empty::before {
+  content: 'Compiling the app. The first load takes longest.';
+  margin: auto;
+  font:
+    14px system-ui,
+    sans-serif;
+  animation: reveal 2s step-end;
+}
+@keyframes reveal {
+  from {
+    opacity: 0;
+  }
+}
 #dev-panel {
   display: none;
 }

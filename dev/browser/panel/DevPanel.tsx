@@ -27,6 +27,7 @@ function Sections({ adapters }: { adapters: Adapters }): ReactNode {
       <OutboxSection<{ to: string; text: string }>
         title="Emails"
         path="/dev/emails"
+        emptyHint="Link an email in Settings → Account and sync."
         formatItem={({ to, text }) => `${to}: ${text}`}
       />
       <WatchSection />

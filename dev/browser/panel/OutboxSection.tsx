@@ -9,10 +9,13 @@ interface OutboxSectionProps<T> {
   title: string;
   /** A dev control route that lists what a fake has sent, oldest first. */
   path: string;
+  /** Says how to make the first item appear. */
+  emptyHint: string;
   formatItem: (item: T) => ReactNode;
+  children?: ReactNode;
 }
 
-export function OutboxSection<T>({ title, path, formatItem }: OutboxSectionProps<T>): ReactNode {
+export function OutboxSection<T>({ title, path, emptyHint, formatItem, children }: OutboxSectionProps<T>): ReactNode {
   const { data: items = [] } = useQuery({
     queryKey: [path],
     queryFn: () => requestDevRoute<T[]>('GET', path),
@@ -22,7 +25,7 @@ export function OutboxSection<T>({ title, path, formatItem }: OutboxSectionProps
     <section>
       <h2>{title}</h2>
       {items.length === 0 ? (
-        <p>None sent yet.</p>
+        <p>None sent yet. {emptyHint}</p>
       ) : (
         <ul>
           {items
@@ -31,6 +34,7 @@ export function OutboxSection<T>({ title, path, formatItem }: OutboxSectionProps
             .reverse()}
         </ul>
       )}
+      {children}
     </section>
   );
 }

@@ -7,21 +7,20 @@ import { OutboxSection } from './OutboxSection';
 export function PushSection(): ReactNode {
   const isGranted = useStore(notificationPermission, (state) => state.isGranted);
   return (
-    <>
-      <OutboxSection<PushMessage>
-        title="Pushes"
-        path="/dev/pushes"
-        formatItem={({ title, body, isSilent, payload }) => (
-          <>
-            <strong>{title}</strong> {isSilent && '(silent)'} {body}{' '}
-            <button onClick={() => tapPush(payload)}>Tap</button>
-          </>
-        )}
-      />
+    <OutboxSection<PushMessage>
+      title="Pushes"
+      path="/dev/pushes"
+      emptyHint="Press “Next evening” until it is the evening before a drop."
+      formatItem={({ title, body, isSilent, payload }) => (
+        <>
+          <strong>{title}</strong> {isSilent && '(silent)'} {body} <button onClick={() => tapPush(payload)}>Tap</button>
+        </>
+      )}
+    >
       <label>
         <input type="checkbox" checked={isGranted} onChange={() => setNotificationPermission(!isGranted)} />{' '}
         Notifications allowed
       </label>
-    </>
+    </OutboxSection>
   );
 }
