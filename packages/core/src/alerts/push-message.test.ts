@@ -49,6 +49,7 @@ it.each([
   [{ 15: 62 }, 0.5, 'Pressure falls 6.2 hPa today, 09:00–15:00.'],
   [{ 11: 62 }, 7, 'Pressure falls 6.2 hPa today, 05:00–11:00. It has already begun.'],
   [{ 1: 62 }, 7, 'Pressure fell 6.2 hPa today, 00:00–06:00. This drop continues from the day before. It is over now.'],
+  [{ 6: 62, 12: 40 }, 7, 'Pressure fell 6.2 hPa today, 00:00–06:00. It is still falling.'],
   [{ 15: 40, 17: 10 }, 7, 'Pressure falls 5.0 hPa today, 11:00–17:00. The drop starts at 09:00.'],
   [{ 14: 62, 26: 40 }, 7, 'Pressure falls 6.2 hPa today, 08:00–14:00. Another drop follows from 20:00.'],
 ])('words the steps %j at hour %d as "%s"', (steps, localHour, expected) => {

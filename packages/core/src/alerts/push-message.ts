@@ -33,18 +33,19 @@ function formatAlertText(alert: Alert, { location, settings, now }: PushContext)
   const day = alert.dropDate > toLocalDate(now, location.timeZone) ? 'tomorrow' : 'today';
   const steepestEndHour = alert.steepestHour + CHANGE_WINDOW_HOURS;
   const hasBegun = currentHour >= alert.startHour;
+  const isPast = currentHour >= steepestEndHour;
   const sentences = [
     text.formatDrop({
       size: formatPressure(alert.dropTenths, settings.unit),
       day,
       startTime: formatHour(alert.steepestHour),
       endTime: formatHour(steepestEndHour),
-      isPast: currentHour >= steepestEndHour,
+      isPast,
     }),
     alert.isContinuation
       ? text.continuation
       : !hasBegun && alert.startHour < alert.steepestHour && text.formatStart(formatHour(alert.startHour)),
-    hasBegun && (currentHour >= alert.endHour ? text.over : text.begun),
+    hasBegun && (currentHour >= alert.endHour ? text.over : isPast ? text.ongoing : text.begun),
     alert.nextStartHour !== null && text.formatNextStart(formatHour(alert.nextStartHour)),
     alert.forecastDropTenths > alert.dropTenths &&
       text.formatDayMaximum(formatPressure(alert.forecastDropTenths, settings.unit)),

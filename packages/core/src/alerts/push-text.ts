@@ -11,6 +11,7 @@ interface PushText {
   formatDayMaximum: (size: string) => string;
   continuation: string;
   begun: string;
+  ongoing: string;
   over: string;
   localTime: string;
   sentenceSeparator: string;
@@ -29,6 +30,7 @@ export const PUSH_TEXT: Record<Language, PushText> = {
     formatDayMaximum: (size) => `The day’s largest drop is ${size}.`,
     continuation: 'This drop continues from the day before.',
     begun: 'It has already begun.',
+    ongoing: 'It is still falling.',
     over: 'It is over now.',
     localTime: 'Times are local there.',
     sentenceSeparator: ' ',
@@ -43,6 +45,7 @@ export const PUSH_TEXT: Record<Language, PushText> = {
     formatDayMaximum: (size) => `この日の最大の低下は${size}です。`,
     continuation: '前日から続く低下です。',
     begun: 'すでに下がり始めています。',
+    ongoing: 'まだ下がり続けています。',
     over: 'この低下はすでに終わりました。',
     localTime: '時刻は現地時間です。',
     sentenceSeparator: '',
