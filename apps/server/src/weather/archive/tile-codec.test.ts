@@ -8,7 +8,9 @@ const alternatingField = createGlobalField().map((_, index) => (index % 2) * 16_
 const nearbyField = noisyField.map((value, index) => Math.max(1, value - (index % 3)));
 // Hours 4 and 5 produce the largest possible residuals.
 const firstFields = [noisyField, nearbyField, null, noisyField, alternatingField, alternatingField.toReversed()];
-const fields = [...firstFields, ...new Array(18).fill(nearbyField)];
+// Its residuals lie on both sides of the range that the encoder looks up in pairs.
+const roughField = nearbyField.map((value) => Math.max(1, value - (value % 11)));
+const fields = [...firstFields, nearbyField, roughField, ...new Array(16).fill(nearbyField)];
 const tiles = encodeDay(fields);
 
 describe('the tile codec', () => {

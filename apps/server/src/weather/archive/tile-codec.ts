@@ -11,13 +11,12 @@
 import type { GridCell } from '@pressure-log/core/pressure';
 import { HOURS_PER_DAY } from '@pressure-log/core/time';
 import { getPointIndex } from '../grib/grid';
-import { ARCHIVE_GRID, createGlobalField, MISSING_TENTHS, type GlobalField } from './global-field';
+import { ARCHIVE_GRID, CELL_COUNT, MISSING_TENTHS, type GlobalField } from './global-field';
 
 const TILE_WIDTH = 24;
 const TILE_HEIGHT = 6;
 const TILES_PER_ROW = ARCHIVE_GRID.columnCount / TILE_WIDTH;
 const BAND_SIZE = TILE_HEIGHT * ARCHIVE_GRID.columnCount;
-const BAND_COUNT = Math.ceil(ARCHIVE_GRID.rowCount / TILE_HEIGHT);
 const STRIP_HEADER_BYTES = 2;
 /** Lets the decoder load 32 bits at the offset of any code. */
 const PADDING_BYTES = 4;
@@ -25,9 +24,11 @@ const MAX_CODE_BYTES = 4;
 
 /**
  * Working memory for one row of tiles: a layer of zeros, which precedes hour 0, then one layer per hour. It fits the
- * processor's cache, whereas reading a strip from 24 separate fields misses the cache 24 times.
+ * processor's cache, whereas reading a strip from 24 separate fields misses the cache 24 times. One more cell
+ * lets the encoder load 32 bits at the offset of any cell.
  */
-const band = new Int16Array((1 + HOURS_PER_DAY) * BAND_SIZE);
+const band = new Int16Array((1 + HOURS_PER_DAY) * BAND_SIZE + 1);
+const bandView = new DataView(band.buffer);
 
 export interface TilePosition {
   tileIndex: number;
@@ -58,19 +59,56 @@ function listStripOrigins(bandIndex: number, tileColumn: number): number[] {
   return origins;
 }
 
-/** Encodes from the band, and returns the offset after the strip. */
+function toCode(residual: number): number {
+  return ((residual << 1) ^ (residual >> 31)) + 1;
+}
+
+function countCodeBits(code: number): number {
+  return 63 - 2 * Math.clz32(code);
+}
+
+/** For two residuals in [−8, 7], one per half of the index: their concatenated codes, above a 5-bit length. */
+const PAIR_CODES = Int32Array.from({ length: 256 }, (_, index) => {
+  const [firstCode, secondCode] = [toCode((index & 15) - 8), toCode((index >> 4) - 8)];
+  const codes = (firstCode << countCodeBits(secondCode)) | secondCode;
+  return (codes << 5) | (countCodeBits(firstCode) + countCodeBits(secondCode));
+});
+
+/**
+ * Encodes from the band, and returns the offset after the strip. One 32-bit integer carries two cells through each
+ * subtraction, and one table lookup encodes both unless a residual is large.
+ */
 function encodeStrip(origin: number, output: DataView, stripOffset: number): number {
+  // The bundler turns module constants into variables, which a loop would reload in every iteration.
+  const input = bandView;
+  const pairCodes = PAIR_CODES;
+  const hourCount = HOURS_PER_DAY;
+  const layerBytes = 2 * BAND_SIZE;
   let offset = stripOffset + STRIP_HEADER_BYTES;
   let pendingBits = 0;
   let pendingBitCount = 0;
-  for (let startIndex = BAND_SIZE + origin; startIndex < band.length; startIndex += BAND_SIZE) {
+  for (let hour = 0; hour < hourCount; hour++) {
+    let inputOffset = 2 * origin + hour * layerBytes;
+    const lastInputOffset = inputOffset + 2 * (TILE_WIDTH - 1);
     let westernChange = 0;
-    for (let index = startIndex; index < startIndex + TILE_WIDTH; index++) {
-      const change = band[index]! - band[index - BAND_SIZE]!;
-      const residual = change - westernChange;
-      westernChange = change;
-      const code = ((residual << 1) ^ (residual >> 31)) + 1;
-      const bitCount = 63 - 2 * Math.clz32(code);
+    while (inputOffset <= lastInputOffset) {
+      const changes = (input.getInt32(inputOffset + layerBytes, true) - input.getInt32(inputOffset, true)) | 0;
+      const biasedResiduals = (changes - (changes << 16) - westernChange + 0x0008_0008) | 0;
+      let code: number;
+      let bitCount: number;
+      if ((biasedResiduals & ~0x000f_000f) === 0 && inputOffset < lastInputOffset) {
+        const entry = pairCodes[(biasedResiduals | (biasedResiduals >> 12)) & 255]!;
+        code = entry >> 5;
+        bitCount = entry & 31;
+        westernChange = (changes + 0x8000) >> 16;
+        inputOffset += 4;
+      } else {
+        const change = (changes << 16) >> 16;
+        code = toCode(change - westernChange);
+        bitCount = countCodeBits(code);
+        westernChange = change;
+        inputOffset += 2;
+      }
       pendingBitCount += bitCount;
       if (pendingBitCount >= 32) {
         pendingBitCount -= 32;
@@ -88,11 +126,12 @@ function encodeStrip(origin: number, output: DataView, stripOffset: number): num
 
 /** Encodes the 24 fields of a day, null for a missing hour. Returns the tiles in the order of their indexes. */
 export function encodeDay(hourlyFields: readonly (GlobalField | null)[]): Buffer[] {
-  const buffer = Buffer.alloc((MAX_CODE_BYTES * band.length) / TILES_PER_ROW);
+  const buffer = Buffer.alloc(MAX_CODE_BYTES * (1 + HOURS_PER_DAY) * TILE_WIDTH * TILE_HEIGHT);
   const output = new DataView(buffer.buffer);
   const tiles: Buffer[] = [];
+  const cellCount = Math.max(...hourlyFields.map((field) => field?.length ?? 0));
   band.fill(MISSING_TENTHS);
-  for (let bandIndex = 0; bandIndex < BAND_COUNT; bandIndex++) {
+  for (let bandIndex = 0; bandIndex * BAND_SIZE < cellCount; bandIndex++) {
     for (const [hour, field] of hourlyFields.entries()) {
       if (field !== null) band.set(sliceBand(field, bandIndex), (1 + hour) * BAND_SIZE);
     }
@@ -112,23 +151,27 @@ function decodeStrip(tile: Buffer, stripIndex: number, origin: number): void {
   let stripOffset = 0;
   for (let index = 0; index < stripIndex; index++) stripOffset += input.getUint16(stripOffset);
   let bitOffset = 8 * (stripOffset + STRIP_HEADER_BYTES);
-  for (let startIndex = BAND_SIZE + origin; startIndex < band.length; startIndex += BAND_SIZE) {
+  const output = band;
+  const layerSize = BAND_SIZE;
+  for (let startIndex = layerSize + origin; startIndex < output.length - 1; startIndex += layerSize) {
+    const endIndex = startIndex + TILE_WIDTH;
     let change = 0;
-    for (let index = startIndex; index < startIndex + TILE_WIDTH; index++) {
+    for (let index = startIndex; index < endIndex; index++) {
       const zeroCount = Math.clz32(input.getInt32(bitOffset >>> 3) << (bitOffset & 7));
       bitOffset += zeroCount;
       const code = ((input.getInt32(bitOffset >>> 3) << (bitOffset & 7)) >>> (31 - zeroCount)) - 1;
       bitOffset += zeroCount + 1;
       change += (code >>> 1) ^ -(code & 1);
-      band[index] = band[index - BAND_SIZE]! + change;
+      output[index] = output[index - layerSize]! + change;
     }
   }
 }
 
 /** The inverse of encodeDay. */
 export function decodeDay(tiles: readonly Buffer[]): GlobalField[] {
-  const fields = Array.from({ length: HOURS_PER_DAY }, createGlobalField);
-  for (let bandIndex = 0; bandIndex < BAND_COUNT; bandIndex++) {
+  const cellCount = Math.min(CELL_COUNT, tiles.length * TILE_WIDTH * TILE_HEIGHT);
+  const fields = Array.from({ length: HOURS_PER_DAY }, () => new Int16Array(cellCount));
+  for (let bandIndex = 0; bandIndex * BAND_SIZE < cellCount; bandIndex++) {
     for (let tileColumn = 0; tileColumn < TILES_PER_ROW; tileColumn++) {
       const tile = tiles[bandIndex * TILES_PER_ROW + tileColumn]!;
       listStripOrigins(bandIndex, tileColumn).forEach((origin, stripIndex) => decodeStrip(tile, stripIndex, origin));

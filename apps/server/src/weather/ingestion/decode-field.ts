@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { ARCHIVE_GRID, CELL_COUNT, createGlobalField, type GlobalField } from '../archive/global-field';
+import { ARCHIVE_GRID, CELL_COUNT, type GlobalField } from '../archive/global-field';
 import { GribError } from '../grib/grib-error';
-import { getPointIndex, parseGrid } from '../grib/grid';
+import { getPointIndex, parseGrid, type GribGrid } from '../grib/grid';
 import type { GribMessage } from '../grib/message';
 import { decodeValues } from '../grib/values';
 
@@ -13,24 +13,25 @@ export interface Quantization {
   maximum: number;
 }
 
-/** An Int16Array truncates and then reduces modulo 65536, so adding this rounds, several times faster than Math.round. */
-const ROUNDING_OFFSET = 65_536.5;
 /** Reused, because allocating it takes about as long as decoding into it. */
 const valueBuffer = new Float64Array(CELL_COUNT);
 
-function quantizeValues(values: Float64Array, { divisor, minimum, maximum }: Quantization): GlobalField {
+/** Returns the index of the first implausible value, at which it stops, or -1. */
+function quantizeValues(
+  values: Float64Array,
+  { divisor, minimum, maximum }: Quantization,
+  output: GlobalField,
+): number {
   const factor = 1 / divisor;
-  const field = createGlobalField();
-  let index = 0;
-  for (; index < field.length; index++) {
+  // An Int16Array truncates and then reduces modulo 65536, so adding this rounds, much faster than Math.round.
+  const roundingOffset = 65_536.5;
+  for (let index = 0; index < output.length; index++) {
     const value = values[index]! * factor;
-    if (value < minimum || value > maximum) break;
+    if (value < minimum || value > maximum) return index;
     // The array converts NaN, a missing point, to MISSING_TENTHS.
-    field[index] = value + ROUNDING_OFFSET;
+    output[index] = value + roundingOffset;
   }
-  if (index === field.length) return field;
-  // Inside the loop, this message would double the time of every iteration.
-  throw new GribError(`Implausible value ${values[index]}, expected ${minimum * divisor} to ${maximum * divisor}`);
+  return -1;
 }
 
 function rotateRows(field: GlobalField, firstColumn: number): void {
@@ -41,13 +42,21 @@ function rotateRows(field: GlobalField, firstColumn: number): void {
   }
 }
 
-/** Decodes a message on a global 0.25° grid, whatever its first longitude, to rounded values on the archive's grid. */
-export function decodeField(message: GribMessage, quantization: Quantization): GlobalField {
+/** Decodes a message to rounded values on `archiveGrid`, from which its own grid may differ only in the first longitude. */
+export function decodeField(message: GribMessage, quantization: Quantization, archiveGrid: GribGrid): GlobalField {
   const grid = parseGrid(message);
-  if (!isDeepStrictEqual({ ...grid, firstLon: Math.abs(grid.firstLon % grid.lonStep) }, ARCHIVE_GRID)) {
+  if (!isDeepStrictEqual({ ...grid, firstLon: Math.abs(grid.firstLon % grid.lonStep) }, archiveGrid)) {
     throw new GribError(`Expected a global 0.25° grid, found ${JSON.stringify(grid)}`);
   }
-  const field = quantizeValues(decodeValues(message, valueBuffer), quantization);
+  const values = decodeValues(message, valueBuffer);
+  const field = new Int16Array(values.length);
+  const invalidIndex = quantizeValues(values, quantization, field);
+  if (invalidIndex !== -1) {
+    const { divisor, minimum, maximum } = quantization;
+    throw new GribError(
+      `Implausible value ${values[invalidIndex]}, expected ${minimum * divisor} to ${maximum * divisor}`,
+    );
+  }
   if (grid.firstLon !== 0) rotateRows(field, getPointIndex(grid, { lat: grid.firstLat, lon: 0 }));
   return field;
 }

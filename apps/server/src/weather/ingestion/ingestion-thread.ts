@@ -2,12 +2,16 @@ import { once } from 'node:events';
 import { extname } from 'node:path';
 import { Worker } from 'node:worker_threads';
 import type { BaseDependencies } from '../../feature';
+import { ARCHIVE_GRID } from '../archive/global-field';
 import type { WeatherConfig } from '../config';
+import type { GribGrid } from '../grib/grid';
 import type { LogRecord } from './ingestion-pass';
 
 export interface IngestionRequest {
   databaseUrl: string;
   weatherConfig: WeatherConfig;
+  /** ARCHIVE_GRID, or its first rows in a multiple of the tile height. */
+  archiveGrid: GribGrid;
   /** The injected clock minus the system clock. */
   clockOffsetMs: number;
 }
@@ -21,6 +25,7 @@ export async function runIngestionThread(
   const workerData: IngestionRequest = {
     databaseUrl: config.databaseUrl,
     weatherConfig,
+    archiveGrid: ARCHIVE_GRID,
     clockOffsetMs: clock.getTime() - Date.now(),
   };
   const worker = new Worker(new URL(`./ingestion.worker${extname(import.meta.filename)}`, import.meta.url), {

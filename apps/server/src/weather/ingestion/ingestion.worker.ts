@@ -9,7 +9,7 @@ import { ArchiveWriter } from './archive-writer';
 import { runIngestionPass } from './ingestion-pass';
 import type { IngestionRequest } from './ingestion-thread';
 
-const { databaseUrl, weatherConfig, clockOffsetMs } = workerData as IngestionRequest;
+const { databaseUrl, weatherConfig, archiveGrid, clockOffsetMs } = workerData as IngestionRequest;
 
 function createDownloader(baseUrl: string): Downloader {
   return new Downloader({ baseUrl, timeoutMs: 20_000, firstRetryDelayMs: 500 });
@@ -27,6 +27,7 @@ try {
   if (rows[0]?.isAcquired) {
     await runIngestionPass({
       archive: new ArchiveWriter(drizzle(client, { casing: 'snake_case' })),
+      archiveGrid,
       clients: {
         gfs: new ModelClient(createGfsModel(weatherConfig.gfsPathTemplate), createDownloader(weatherConfig.gfsBaseUrl)),
         ecmwf: new ModelClient(ECMWF_MODEL, createDownloader(weatherConfig.ecmwfBaseUrl)),

@@ -1,7 +1,6 @@
-import { MISSING_TENTHS, type GlobalField } from '../archive/global-field';
+import type { GlobalField } from '../archive/global-field';
 
 const FRACTION_BIT_COUNT = 16;
-const FIXED_POINT_HALF = toFixedPoint(0.5);
 
 export interface StepField {
   step: number;
@@ -9,7 +8,35 @@ export interface StepField {
 }
 
 function toFixedPoint(value: number): number {
-  return Math.round(value * 2 ** FRACTION_BIT_COUNT) | 0;
+  return Math.round(value * 2 ** FRACTION_BIT_COUNT);
+}
+
+function evaluateSpline(
+  before: GlobalField,
+  start: GlobalField,
+  end: GlobalField,
+  after: GlobalField,
+  weights: Int32Array,
+  output: GlobalField,
+): void {
+  const changeWeight = weights[0]!;
+  const startTangentWeight = weights[1]!;
+  const endTangentWeight = weights[2]!;
+  const fractionBitCount = FRACTION_BIT_COUNT | 0;
+  const half = 1 << (fractionBitCount - 1);
+  for (let index = 0; index < output.length; index++) {
+    const beforeTenths = before[index]!;
+    const startTenths = start[index]!;
+    const endTenths = end[index]!;
+    const afterTenths = after[index]!;
+    // Only MISSING_TENTHS is below 1.
+    if (((beforeTenths - 1) | (startTenths - 1) | (endTenths - 1) | (afterTenths - 1)) < 0) continue;
+    const change =
+      Math.imul(changeWeight, endTenths - startTenths) +
+      Math.imul(startTangentWeight, endTenths - beforeTenths) +
+      Math.imul(endTangentWeight, afterTenths - startTenths);
+    output[index] = startTenths + ((change + half) >> fractionBitCount);
+  }
 }
 
 /**
@@ -27,20 +54,8 @@ export function interpolateField(
   const startTangentWeight = toFixedPoint((fraction * (1 - fraction) ** 2 * intervalHours) / (end.step - before.step));
   const endTangentWeight = toFixedPoint((fraction ** 2 * (fraction - 1) * intervalHours) / (after.step - start.step));
 
-  const [beforeField, startField, endField, afterField] = [before.tenths, start.tenths, end.tenths, after.tenths];
-  const field = new Int16Array(startField.length);
-  for (let index = 0; index < field.length; index++) {
-    const beforeTenths = beforeField[index]!;
-    const startTenths = startField[index]!;
-    const endTenths = endField[index]!;
-    const afterTenths = afterField[index]!;
-    if (beforeTenths === MISSING_TENTHS || startTenths === MISSING_TENTHS) continue;
-    if (endTenths === MISSING_TENTHS || afterTenths === MISSING_TENTHS) continue;
-    const change =
-      Math.imul(changeWeight, endTenths - startTenths) +
-      Math.imul(startTangentWeight, endTenths - beforeTenths) +
-      Math.imul(endTangentWeight, afterTenths - startTenths);
-    field[index] = startTenths + ((change + FIXED_POINT_HALF) >> FRACTION_BIT_COUNT);
-  }
+  const field = new Int16Array(start.tenths.length);
+  const weights = Int32Array.of(changeWeight, startTangentWeight, endTangentWeight);
+  evaluateSpline(before.tenths, start.tenths, end.tenths, after.tenths, weights, field);
   return field;
 }

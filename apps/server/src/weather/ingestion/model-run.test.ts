@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildMessage } from '../../../../../test/mocks/grib-messages';
+import { ARCHIVE_GRID } from '../archive/global-field';
 import { parseMessage } from '../grib/message';
 import { decodeField } from './decode-field';
 import { interpolateField } from './interpolation';
@@ -31,7 +32,7 @@ describe('interpolateField', () => {
 
 describe('decodeField', () => {
   const decodePressure = (options) =>
-    decodeField(parseMessage(buildMessage(options)), { divisor: 10, minimum: 2500, maximum: 11_500 });
+    decodeField(parseMessage(buildMessage(options)), { divisor: 10, minimum: 2500, maximum: 11_500 }, ARCHIVE_GRID);
 
   it('rounds to tenths and moves Greenwich to column 0', () => {
     const offsets = new Uint16Array(1440 * 721);

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { GlobalField } from '../archive/global-field';
 import type { DownloadedRun } from '../download/model-client';
 import type { WeatherModel } from '../download/models';
+import type { GribGrid } from '../grib/grid';
 import { decodeField, type Quantization } from './decode-field';
 import { interpolateField, type StepField } from './interpolation';
 
@@ -24,15 +25,19 @@ export interface ModelRun {
 }
 
 /** Steps are decoded on demand: the fields of a whole run would take 550 MB. */
-export function createModelRun({ model, runHour, pressureMessages, orographyMessage }: DownloadedRun): ModelRun {
+export function createModelRun(
+  { model, runHour, pressureMessages, orographyMessage }: DownloadedRun,
+  archiveGrid: GribGrid,
+): ModelRun {
   const elevationQuantization = { ...ELEVATION_RANGE_METERS, divisor: model.orography.unitsPerMeter };
-  const elevationMeters = orographyMessage && Buffer.from(decodeField(orographyMessage, elevationQuantization).buffer);
+  const elevationMeters =
+    orographyMessage && Buffer.from(decodeField(orographyMessage, elevationQuantization, archiveGrid).buffer);
   const steps = pressureMessages.map((message) => message.stepHours);
   const fieldCache = new LRUCache<number, StepField>({
     max: SPLINE_POINT_COUNT,
     memoMethod: (index) => ({
       step: steps[index]!,
-      tenths: decodeField(pressureMessages[index]!, PRESSURE_QUANTIZATION),
+      tenths: decodeField(pressureMessages[index]!, PRESSURE_QUANTIZATION, archiveGrid),
     }),
   });
   const getField = (index: number): StepField => fieldCache.memo(Math.max(0, Math.min(steps.length - 1, index)));

@@ -20,8 +20,9 @@ function createRunHour(run: ModelRun, step: number): TimelineHour {
 
 function subtractFields(minuend: GlobalField, subtrahend: GlobalField): GlobalField {
   const differences = new Int16Array(minuend.length);
+  const missingTenths = MISSING_TENTHS;
   for (let index = 0; index < differences.length; index++) {
-    if (minuend[index] === MISSING_TENTHS || subtrahend[index] === MISSING_TENTHS) continue;
+    if (minuend[index] === missingTenths || subtrahend[index] === missingTenths) continue;
     differences[index] = minuend[index]! - subtrahend[index]!;
   }
   return differences;
@@ -29,9 +30,10 @@ function subtractFields(minuend: GlobalField, subtrahend: GlobalField): GlobalFi
 
 function addFraction(tenths: GlobalField, differences: GlobalField, fraction: number): GlobalField {
   const sums = new Int16Array(tenths.length);
+  const missingTenths = MISSING_TENTHS;
   for (let index = 0; index < sums.length; index++) {
-    if (tenths[index] !== MISSING_TENTHS)
-      sums[index] = Math.floor(tenths[index]! + differences[index]! * fraction + 0.5);
+    // The array truncates, so adding a half rounds.
+    if (tenths[index] !== missingTenths) sums[index] = tenths[index]! + differences[index]! * fraction + 0.5;
   }
   return sums;
 }
