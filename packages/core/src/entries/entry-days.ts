@@ -1,5 +1,5 @@
-import groupBy from 'lodash/groupBy';
-import takeWhile from 'lodash/takeWhile';
+import groupBy from 'lodash/groupBy.js';
+import takeWhile from 'lodash/takeWhile.js';
 import { DAY_MS } from '../time';
 import { getEntryEpochDay, type EntryTime } from './entry-rules';
 

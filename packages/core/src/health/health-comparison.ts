@@ -1,6 +1,6 @@
-import groupBy from 'lodash/groupBy';
-import mean from 'lodash/mean';
-import meanBy from 'lodash/meanBy';
+import groupBy from 'lodash/groupBy.js';
+import mean from 'lodash/mean.js';
+import meanBy from 'lodash/meanBy.js';
 import type { ClassifiedDay } from '../counts';
 import type { RangeSummary } from '../summary';
 import { HOUR_MS, isDateInRange, listDates, MINUTE_MS, toLocalDate, type LocalDate } from '../time';

@@ -1,4 +1,4 @@
-import groupBy from 'lodash/groupBy';
+import groupBy from 'lodash/groupBy.js';
 import { v7 as createTimeOrderedUuid } from 'uuid';
 import { getEntryDateTime, type Entry } from '../entries';
 import type { DateRange } from '../time';
