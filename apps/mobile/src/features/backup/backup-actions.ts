@@ -1,7 +1,7 @@
 import { formatBackup, type Backup, type RestorePlan } from '@pressure-log/core/backup';
 import { toLocalDate } from '@pressure-log/core/time';
 import type { Services } from '../../services/services';
-import { ARE_TAGS_ON, IS_PERIOD_LOG_ON } from '../../storage/preferences';
+import { ARE_TAGS_ON, IS_BAROMETER_ON, IS_PERIOD_LOG_ON } from '../../storage/preferences';
 import { listBarometerReadings, mergeBarometerReadings } from '../barometer';
 import { listPeriods, mergePeriods } from '../period-log';
 import { restoreRecords } from './restore-records';
@@ -31,7 +31,13 @@ export function shareBackup(services: Services, { includesPeriods, includesReadi
 /** Every step is idempotent, so a restore that a failed write interrupted can be repeated. */
 export async function restoreBackup(services: Services, backup: Backup): Promise<RestorePlan> {
   const plan = await restoreRecords(services.diary, backup);
-  await mergeBarometerReadings(services, plan.barometerReadings);
+  // Device-only records are hidden while their feature is off.
+  if (plan.barometerReadings.length > 0) {
+    await mergeBarometerReadings(services, plan.barometerReadings);
+    await services.preferences.setValue(IS_BAROMETER_ON, true);
+    // A trial reading shows the permission prompt now instead of at the next log.
+    void services.adapters.barometer.readPressureTenths();
+  }
   if (backup.periods.length > 0) {
     await mergePeriods(services, backup.periods);
     await services.preferences.setValue(IS_PERIOD_LOG_ON, true);
