@@ -109,9 +109,11 @@ it('refuses a file over 50 MB, and asks about dates, moods, activities, medicine
   await confirmButton.click();
   await tapButton(page, 'Undo');
 
-  await pickFile(page, 'import-file', 'Date,Pain,Medication,Symptoms\n11/1/2027,8,Excedrin,Weakness');
+  await pickFile(page, 'import-file', 'Date,Score,Medication,Symptoms\n11/1/2027,8,Excedrin,Weakness');
   await expect(confirmButton).toBeDisabled();
   await page.getByRole('radio', { name: /Jan 11, 2027/ }).click();
+  await expect(page.getByText('First choose what a high number means.')).toBeVisible();
+  await page.getByRole('radio', { name: '10 is worst' }).click();
   await tapButton(page, 'Excedrin');
   await page.getByRole('radio', { name: /^Combination/ }).click();
   await page.getByTestId('import-location').click();

@@ -1,7 +1,8 @@
 import moment from 'moment';
-import { applyUtcOffset, DAY_MS, fromEpochDay, MINUTE_MS, type LocalDate, type LocalTime } from '../time';
+import { applyUtcOffset, DAY_MS, fromEpochDay, MINUTE_MS, type LocalDate } from '../time';
 import { RowError, type ReportProgress } from './model';
 import { processItems } from './process-items';
+import { findTime, removeTime, type ClockTime } from './times';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -18,19 +19,30 @@ const ORDERED_FORMATS: Record<DateOrder, string[]> = {
   monthFirst: ['M D YYYY', 'M D YY'],
   yearFirst: ['YY M D'],
 };
-const UNAMBIGUOUS_FORMATS = [
-  'YYYY M D',
-  'D MMM YYYY',
-  'D MMMM YYYY',
-  'MMM D YYYY',
-  'MMMM D YYYY',
-  'D MMM YY',
-  'YYYYMMDD',
-];
+const UNAMBIGUOUS_FORMATS = ['YYYY M D', 'D MMM YYYY', 'MMM D YYYY', 'D MMM YY', 'YYYYMMDD'];
 const ORDERED_DATE_PATTERN = /^\d{1,2} \d{1,2} \d{1,4}$/;
-const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\([日月火水木金土]\)|[日月火水木金土]曜日/i;
-const TIME_PATTERN = /(?:^|[\sT])(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|[+-]\d\d:?\d\d)?$/i;
-const TIME_FORMATS = ['H:mm', 'h:mm a'];
+/** English, German and Japanese. No month name starts with these letters. */
+const WEEKDAY_PATTERN =
+  /^(?:mo|tu|we|th|fr|sa|su|di|mi|do|so)[a-z]*|\((?:[日月火水木金土]|[a-z]+)\)|[日月火水木金土]曜日?/i;
+/** English and German. */
+const MONTH_PATTERNS = [
+  /^j[aä]n/,
+  /^feb/,
+  /^m[aä]?r/,
+  /^apr/,
+  /^ma[yi]/,
+  /^jun/,
+  /^jul/,
+  /^aug/,
+  /^sep/,
+  /^o[ck]t/,
+  /^nov/,
+  /^de[cz]/,
+];
+const MONTH_ABBREVIATIONS = moment.localeData('en').monthsShort();
+/** Two components only, as in "3/6" or "6-Mar". Spreadsheets hide the year of a date that was typed without it. */
+const INCOMPLETE_DATE_PATTERN = /^(?:\d\d? \d\d?|\d\d? [A-Z][a-z]{2}|[A-Z][a-z]{2} \d\d?)$/;
+const YEAR_BEFORE_REIWA = 2018;
 /** Days since 1899-12-30, as spreadsheets store dates; the pattern covers 1982 to 2064. */
 const SERIAL_DATE_PATTERN = /^[345]\d{4}(?:[.,]\d+)?$/;
 const SERIAL_DATE_OF_EPOCH = 25_569;
@@ -39,7 +51,7 @@ const MIN_DATE = '1970-01-02';
 
 function parseStrictly(text: string, formats: readonly string[]): string | null {
   for (const format of formats) {
-    const parts = text.split(/[ :]/);
+    const parts = text.split(' ');
     // In strict mode a one-letter token rejects a leading zero, so each token is widened to the length of its part.
     let partIndex = 0;
     const paddedFormat = format.replace(/\w+/g, (token) =>
@@ -51,13 +63,16 @@ function parseStrictly(text: string, formats: readonly string[]): string | null 
   return null;
 }
 
+function abbreviateMonth(word: string): string {
+  return MONTH_ABBREVIATIONS[MONTH_PATTERNS.findIndex((pattern) => pattern.test(word.toLowerCase()))] ?? word;
+}
+
 function extractDateText(cell: string): string {
-  return cell
-    .normalize('NFKC')
-    .replace(TIME_PATTERN, '')
+  return removeTime(cell)
     .replace(WEEKDAY_PATTERN, '')
+    .replace(/^(?:令和|R)(\d\d?)/, (_, year: string) => String(YEAR_BEFORE_REIWA + Number(year)))
     .replace(/(\d)(?:st|nd|rd|th)\b/i, '$1')
-    .replace(/\bsept\b/i, 'Sep')
+    .replace(/[a-zä]+/i, abbreviateMonth)
     .replace(/[\s/.,年月日-]+/g, ' ')
     .trim();
 }
@@ -74,33 +89,16 @@ export function isWrittenDate(cell: string): boolean {
   return text.length <= 20 && /\d/.test(text) && DATE_ORDERS.some((order) => parseDateText(text, order) !== null);
 }
 
-/** Parses a cell that ends in a 12-hour or 24-hour time. */
-export function parseTime(cell: string): LocalTime {
-  const [, hour, minute, meridiem] = TIME_PATTERN.exec(cell.normalize('NFKC')) ?? [];
-  const isoText = parseStrictly(`${hour}:${minute}${meridiem ? ` ${meridiem}m` : ''}`, TIME_FORMATS);
-  if (isoText === null || hour === '24') throw new RowError('time', cell);
-  return isoText.slice(11, 16);
-}
-
-interface Timestamp {
-  date: LocalDate;
-  time?: LocalTime;
-  utcOffsetMinutes?: number;
-}
-
-export function parseTimestamp(cell: string, order: DateOrder): Timestamp {
+export function parseTimestamp(cell: string, order: DateOrder): { date: LocalDate } & Partial<ClockTime> {
   if (SERIAL_DATE_PATTERN.test(cell)) {
     const epochDay = Number(cell.replace(',', '.')) - SERIAL_DATE_OF_EPOCH;
     if (Number.isInteger(epochDay)) return { date: fromEpochDay(epochDay) };
     return applyUtcOffset(Math.round((epochDay * DAY_MS) / MINUTE_MS) * MINUTE_MS, 0);
   }
-  const date = parseDateText(extractDateText(cell), order);
-  if (date === null) throw new RowError('date', cell);
-  const timeMatch = TIME_PATTERN.exec(cell.normalize('NFKC'));
-  if (timeMatch === null) return { date };
-  const offsetText = timeMatch[4]?.replace(/utc/i, 'Z');
-  const utcOffsetMinutes = offsetText === undefined ? undefined : moment.utc(0).utcOffset(offsetText).utcOffset();
-  return { date, time: parseTime(cell), utcOffsetMinutes };
+  const dateText = extractDateText(cell);
+  const date = parseDateText(dateText, order);
+  if (date === null) throw new RowError(INCOMPLETE_DATE_PATTERN.test(dateText) ? 'incompleteDate' : 'date', cell);
+  return { date, ...findTime(cell) };
 }
 
 /**
@@ -124,10 +122,12 @@ export async function detectDateOrder(
     });
     if (answers.length > 0) samples.push({ example: cell.trim(), answers });
   });
-  const countMatches = (order: DateOrder): number =>
-    samples.filter(({ answers }) => answers.some((answer) => answer.order === order)).length;
-  const rankedOrders = [...candidateOrders].sort((first, second) => countMatches(second) - countMatches(first));
-  const consistentOrders = rankedOrders.filter((order) => countMatches(order) === samples.length);
+  const countMatches = (order: DateOrder, maxDate: LocalDate): number =>
+    samples.filter(({ answers }) => answers.some((answer) => answer.order === order && answer.date <= maxDate)).length;
+  const rankedOrders = [...candidateOrders].sort(
+    (first, second) => countMatches(second, today) - countMatches(first, today),
+  );
+  const consistentOrders = rankedOrders.filter((order) => countMatches(order, endOfYear) === samples.length);
   // If the rows contradict each other, no order is excluded.
   const orders = consistentOrders.length > 0 ? consistentOrders : rankedOrders;
   const [question = null] = samples

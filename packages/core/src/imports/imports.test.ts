@@ -1,40 +1,13 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import { getEntryDateTime } from '../entries';
-import { createImportedEntry, parseImportTable, planImport, readImportTable } from '.';
+import { importText, listFaces, listTimes, LOCATION } from '../../../../test/support/import-text';
 
-const NOW = Date.parse('2027-01-13T15:00Z');
-const LOCATION = { cell: { lat: 40.75, lon: -74 }, timeZone: 'America/New_York' };
 const FIXTURES = ['migraine_buddy', 'migraine_buddy_day_first', 'daylio', 'bearable'];
 const BEARABLE_HEADER = 'date,weekday,time of day,category,rating/amount,detail,notes\n';
 
-const ignoreProgress = async () => {};
 const readFixture = (name) =>
   readFileSync(new URL(`../../../../test/fixtures/imports/${name}.csv`, import.meta.url), 'utf8');
-const listTimes = (entries) => entries.map((entry) => Object.values(getEntryDateTime(entry)).join(' '));
-const listFaces = (entries) => entries.map(({ face }) => face);
-
-async function importText(text, { dateOrder, ratingColumn, ...choiceOverrides } = {}) {
-  const table = await readImportTable(text, ignoreProgress);
-  const parsed = await parseImportTable(table, { today: '2027-01-13', dateOrder, ratingColumn }, ignoreProgress);
-  const plan = planImport(parsed, [], () => undefined);
-  const choices = {
-    location: LOCATION,
-    faces: new Map([
-      ['plain/foggy', 2],
-      ['doseOnly/', 4],
-    ]),
-    medicineClasses: new Map(),
-    confirmedActivities: new Set(),
-    ...choiceOverrides,
-  };
-  const entries = plan.newRows.map((row) => ({
-    ...createImportedEntry(row, { plan, choices, batchId: '', now: NOW }),
-    id: null,
-  }));
-  return { ...parsed, format: table.format, plan, entries };
-}
 
 describe('Migraine Buddy', () => {
   it('reads attacks at their own UTC offset and cell', async () => {
@@ -118,89 +91,14 @@ describe('Bearable', () => {
 5th Jan 2022,,pm,Mood,9,,
 5th Jan 2022,,pm,Symptom,2,Itch (Moderate),
 5th Jan 2022,,17:00,Meds/Supplements,2,Aspirin (tablets),
-6th Jan 2022,,am,Meds/Supplements,1,Aspirin (tablets),
+6th Jan 2022,,am,Meds/Supplements,"1,000",Aspirin (mg),
 6th Jan 2022,,,Sleep,7:30,,`);
     expect(entries).toMatchObject([
       { face: 5, doses: [] },
       { face: 2, note: 'Itch', doses: [{ count: 2 }] },
-      { face: 4, doses: [{ count: 1 }] },
+      { face: 4, doses: [{ name: 'Aspirin 1000mg', count: 1 }] },
     ]);
     expect([...omittedCounts]).toEqual([['Sleep', 1]]);
-  });
-});
-
-describe('spreadsheet', () => {
-  it.each([
-    ['2025-03-02', '2025-03-02 12:00'],
-    ['2025/3/2 8:05', '2025-03-02 08:05'],
-    ['２０２５年３月２日（日）', '2025-03-02 12:00'],
-    ['"Sunday, March 2nd, 2025"', '2025-03-02 12:00'],
-    ['02-Mar-25', '2025-03-02 12:00'],
-    ['31.01.2025 08:45\u202fPM', '2025-01-31 20:45'],
-    ['45718.25', '2025-03-02 06:00'],
-    ['2025-03-02T03:00:00.000Z', '2025-03-01 22:00'],
-    ['2025-03-02T03:00:00+09:00', '2025-03-02 03:00'],
-    ['2027-01-13', '2027-01-13 10:00'],
-  ])('reads the date %s', async (cell, expected) => {
-    expect(listTimes((await importText(`Date,Pain\n${cell},7`)).entries)).toEqual([expected]);
-  });
-
-  it.each([
-    { dates: ['1/2/2022', '3/3/2022'], expected: ['2022-02-01', '2022-01-02'] },
-    { dates: ['25/01/13', '25/01/14'], expected: ['2013-01-25', '2025-01-13'] },
-    { dates: ['13/1/2022', '1/14/2022', '1/2/2022'], expected: ['2022-02-01', '2022-01-02'] },
-    { dates: ['1/2/2022', '13/2/2022'], expected: undefined },
-    { dates: ['3/3/2022'], expected: undefined },
-  ])('offers $expected for $dates', async ({ dates, expected }) => {
-    const { dateOrderQuestion } = await importText(`Date,Pain\n${dates.map((date) => `${date},7`).join('\n')}`);
-    expect(dateOrderQuestion?.answers.map(({ date }) => date)).toEqual(expected);
-  });
-
-  it.each([
-    { name: 'Pain', ratings: [0, 3, 4, 7], expected: [5, 3, 2, 1] },
-    { name: 'Pain (0-10)', ratings: [1, 5], expected: [4, 2] },
-    { name: '頭痛', ratings: [1, 5], expected: [5, 1] },
-    { name: 'Mood', ratings: [1, 5], expected: [1, 5] },
-    { name: 'Feeling', ratings: [0, 10], expected: [1, 5] },
-  ])('suggests a scale for $name', async ({ name, ratings, expected }) => {
-    const rows = ratings.map((rating, index) => `8,2025-03-0${index + 1},${rating}`);
-    expect(listFaces((await importText([`Sleep,Date,${name}`, ...rows].join('\n'))).entries)).toEqual(expected);
-  });
-
-  it('reads a file without a header', async () => {
-    expect(listFaces((await importText('2025-03-01;7,5\n2025-03-02;0')).entries)).toEqual([1, 5]);
-  });
-
-  it('reports each unreadable row with its line and cause', async () => {
-    const { entries, problems } = await importText(`Date,Time,Pain,Medication,Note
-2025-02-30,,7,,
-2025-03-01,25:00,7,,
-
-2025-03-02,,,,
-2027-01-14,,7,,
-2025-03-03,,7,100x Aspirin,
-2025-03-04,,7,,rain, then sun
-2025-03-05,,7,,${'a'.repeat(10_001)}
-2025-03-06,,7,"Zolmitriptan 2,5mg",${'a'.repeat(10_000)}`);
-    expect(problems.map(({ lineNumber, code }) => `${lineNumber} ${code}`)).toEqual([
-      '2 date',
-      '3 time',
-      '5 rating',
-      '6 inFuture',
-      '7 medication',
-      '8 extraCells',
-      '9 noteTooLong',
-    ]);
-    expect(entries).toMatchObject([{ note: 'a'.repeat(10_000), doses: [{ class: 'triptan' }] }]);
-  });
-
-  it('keeps quoted cells and line numbers across chunks', async () => {
-    const notes = Array.from({ length: 400 }, (_, index) => `${index} "a",\n${'b""'.repeat(300)}`);
-    const { entries, problems } = await importText(
-      Papa.unparse([['Date', 'Pain', 'Note'], ...notes.map((note) => ['2025-03-01', 7, note]), ['Total', 9]]),
-    );
-    expect(entries.map(({ note }) => note)).toEqual(notes);
-    expect(problems).toEqual([{ lineNumber: 802, code: 'date', value: 'Total' }]);
   });
 });
 

@@ -1,11 +1,11 @@
 export * from './create-entry';
 export type { DateOrder, DateOrderQuestion } from './dates';
 export type { ImportTable } from './formats/format';
-export type { RatingColumn } from './formats/spreadsheet-layout';
+export type { RatingColumn } from './formats/spreadsheet-ratings';
 export * from './import-batches';
 export * from './import-plan';
 export * from './model';
 export * from './parse-table';
-export { getMinRating, RATING_DIRECTIONS } from './rating-scale';
+export { getRatingBounds, RATING_DIRECTIONS, RATING_RANGES } from './rating-scale';
 export * from './read-table';
 export * from './record-identity';

@@ -21,7 +21,8 @@ export class ImportFileError extends Error {
 
 export interface RowProblem {
   lineNumber: number;
-  code: 'date' | 'time' | 'inFuture' | 'rating' | 'medication' | 'value' | 'noteTooLong' | 'extraCells';
+  code:
+    'date' | 'incompleteDate' | 'time' | 'inFuture' | 'rating' | 'medication' | 'value' | 'noteTooLong' | 'extraCells';
   /** The cell that caused the problem. */
   value: string;
 }

@@ -10,7 +10,8 @@ import type { ImportTable, RowReader } from './formats/format';
 import { createMigraineBuddyReader } from './formats/migraine-buddy';
 import { createPressureLogReader } from './formats/pressure-log';
 import { createSpreadsheetReader } from './formats/spreadsheet';
-import { listRatingColumns, type RatingColumn } from './formats/spreadsheet-layout';
+import { listColumns } from './formats/spreadsheet-layout';
+import { listRatingColumns, type RatingColumn } from './formats/spreadsheet-ratings';
 import { RowError, type ImportFormat, type ImportRow, type ReportProgress, type RowProblem } from './model';
 import { processItems } from './process-items';
 
@@ -37,11 +38,13 @@ export interface ParsedImport {
   rows: IdentifiedRow[];
   /** The number of rows that repeat an earlier row of the file, and are not in `rows`. */
   repeatedRowCount: number;
+  /** The number of rows that hold nothing but a date, as in a prefilled calendar. */
+  blankRowCount: number;
   problems: RowProblem[];
   omittedCounts: ReadonlyMap<string, number>;
   /** If it is not null, the dates of `rows` are provisional until `dateOrder` is given. */
   dateOrderQuestion: DateOrderQuestion | null;
-  /** The candidates and the column in use. Only a spreadsheet has them. */
+  /** The candidates and the column in use. Only a spreadsheet has them. Without a `direction`, faces are provisional. */
   ratingColumns: RatingColumn[];
   ratingColumn: RatingColumn | null;
 }
@@ -64,7 +67,7 @@ export async function parseImportTable(
   reportProgress: ReportProgress,
 ): Promise<ParsedImport> {
   const { format, header } = table;
-  const ratingColumns = format === 'spreadsheet' ? listRatingColumns(table) : [];
+  const ratingColumns = format === 'spreadsheet' ? listRatingColumns(listColumns(table)) : [];
   const ratingColumn = options.ratingColumn ?? ratingColumns[0] ?? null;
   const reader = READER_FACTORIES[format](table, ratingColumn);
   const dateCells = table.rows.map(({ cells }) => cells[reader.dateColumn] ?? '');
@@ -116,6 +119,7 @@ export async function parseImportTable(
   return {
     rows: [...rowsByFingerprint.values()],
     repeatedRowCount,
+    blankRowCount: reader.countBlankRows?.() ?? 0,
     problems: problems.sort((first, second) => first.lineNumber - second.lineNumber),
     omittedCounts: reader.omittedCounts ?? new Map(),
     dateOrderQuestion: question,

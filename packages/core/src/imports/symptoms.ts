@@ -8,21 +8,40 @@ import { toKey } from './cells';
  * "Confusion" usually denote fatigue and brain fog. Such names are kept in the note.
  */
 const ALIASES: Record<(typeof COMMON_SYMPTOMS)[number], string[]> = {
-  headache: ['headaches', 'migraine', 'head pain', 'tension headache', 'mal di testa', 'emicrania', '片頭痛', '偏頭痛'],
-  nausea: ['nauseous', 'nauseated', '吐気', '悪心'],
-  dizziness: ['dizzy', 'vertigo', 'lightheaded', 'lightheadedness', 'vertigini', '目眩', '眩暈'],
-  lightSensitivity: ['sensitivity to light', 'sensitive to light', 'photophobia', 'sensibilità alla luce', '光過敏'],
+  headache: [
+    'headaches',
+    'migraine',
+    'head pain',
+    'tension headache',
+    'mal di testa',
+    'emicrania',
+    'kopfschmerzen',
+    'migräne',
+    '片頭痛',
+    '偏頭痛',
+  ],
+  nausea: ['nauseous', 'nauseated', 'übelkeit', '吐気', '悪心'],
+  dizziness: ['dizzy', 'vertigo', 'lightheaded', 'lightheadedness', 'vertigini', 'schwindel', '目眩', '眩暈'],
+  lightSensitivity: [
+    'sensitivity to light',
+    'sensitive to light',
+    'photophobia',
+    'sensibilità alla luce',
+    'lichtempfindlichkeit',
+    '光過敏',
+  ],
   soundSensitivity: [
     'sensitivity to noise',
     'sensitivity to sound',
     'noise sensitivity',
     'phonophobia',
     'sensibilità al rumore',
+    'lärmempfindlichkeit',
     '音過敏',
   ],
   aura: ['visual aura', '閃輝暗点'],
-  fatigue: ['tired', 'tiredness', 'exhausted', 'exhaustion', 'stanchezza', '倦怠感', '疲労', 'だるい'],
-  neckPain: ['neck pain', 'shoulder pain', 'dolore al collo', '肩こり', '首こり', '首の痛み'],
+  fatigue: ['tired', 'tiredness', 'exhausted', 'exhaustion', 'stanchezza', 'müdigkeit', '倦怠感', '疲労', 'だるい'],
+  neckPain: ['neck pain', 'shoulder pain', 'dolore al collo', 'nackenschmerzen', '肩こり', '首こり', '首の痛み'],
   backPain: [
     'backache',
     'back (upper) pain',
@@ -30,13 +49,14 @@ const ALIASES: Record<(typeof COMMON_SYMPTOMS)[number], string[]> = {
     'back (lower) pain',
     'upper back pain',
     'lower back pain',
+    'rückenschmerzen',
     '腰痛',
   ],
-  jointPain: ['joint ache', 'aching joints', '関節の痛み'],
+  jointPain: ['joint ache', 'aching joints', 'gelenkschmerzen', '関節の痛み'],
   earPressure: ['ear pressure', 'tinnitus', 'ringing in ears', 'ringing in ears (tinnitus)', '耳鳴り', '耳づまり'],
   brainFog: ['difficulty concentrating', 'ブレインフォグ'],
   lowMood: ['depressed mood', '落ち込み'],
-  vomiting: ['vomit', 'vomito'],
+  vomiting: ['vomit', 'vomito', 'erbrechen'],
 };
 
 const SYMPTOMS_BY_KEY = new Map(

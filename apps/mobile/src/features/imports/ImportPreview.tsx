@@ -56,6 +56,8 @@ export function ImportPreview({
   const choices = { location: location ?? { cell: null, timeZone }, faces, medicineClasses, confirmedActivities };
   const needsDateOrder = dateOrderQuestion !== null && options.dateOrder === undefined;
   const needsFaces = plan.ratings.some((rating) => rating.face === null && !faces.has(getRatingKey(rating)));
+  const needsDirection = ratingColumn?.direction === null;
+  const openQuestion = needsDateOrder ? 'dateOrder' : needsDirection ? 'scale' : needsFaces ? 'unknownRatings' : null;
   const hasNewRows = plan.newRows.length > 0 || needsDateOrder;
   const pickButton = (
     <Button
@@ -67,15 +69,15 @@ export function ImportPreview({
   );
   const confirmation = (
     <>
-      {(needsDateOrder || needsFaces) && (
+      {openQuestion && (
         <Text variant="footnote" color="secondaryText" align="center">
-          {t(needsDateOrder ? 'dataImport.dateOrder.required' : 'dataImport.unknownRatings.required')}
+          {t(`dataImport.${openQuestion}.required`)}
         </Text>
       )}
       <Button
         testID="import-confirm"
         label={t('dataImport.confirm', { count: plan.newRows.length })}
-        disabled={needsDateOrder || needsFaces}
+        disabled={openQuestion !== null}
         isBusy={isOutdated}
         onPress={() => startImport({ plan, choices })}
       />
@@ -89,6 +91,7 @@ export function ImportPreview({
           fileName={fileName}
           format={table.format}
           plan={plan}
+          blankRowCount={parsed.blankRowCount}
           problemCount={parsed.problems.length}
           isPeriodKnown={!needsDateOrder}
         />
@@ -107,7 +110,7 @@ export function ImportPreview({
             onChange={(column) => onChangeOptions({ ...options, ratingColumn: column })}
           />
         )}
-        <FaceMappingSection format={table.format} ratings={plan.ratings} faces={faces} />
+        {!needsDirection && <FaceMappingSection format={table.format} ratings={plan.ratings} faces={faces} />}
         {plan.needsLocation && <LocationSection location={location} onChange={setChosenLocation} />}
         <ActivitySection
           matches={plan.activityMatches}

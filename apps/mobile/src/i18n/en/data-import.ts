@@ -39,6 +39,8 @@ export const dataImport = {
     nothingNew: 'Nothing new to import',
     duplicates_one: '{{count}} duplicate skipped',
     duplicates_other: '{{count, number}} duplicates skipped',
+    blankRows_one: '{{count}} empty day skipped',
+    blankRows_other: '{{count, number}} empty days skipped',
   },
   dateOrder: {
     question: 'Which date is “{{example}}”?',
@@ -53,10 +55,11 @@ export const dataImport = {
     unnamedColumn: 'Column {{number}}',
     title: 'The scale of “{{name}}”',
     range: 'Range of the scale',
-    bounds: '{{min}} to {{max}}',
+    bounds: '{{min}}–{{max}}',
     direction: 'Direction of the scale',
     higherIsWorse: '{{max}} is worst',
     higherIsBetter: '{{max}} is best',
+    required: 'First choose what a high number means.',
   },
   unknownRatings: {
     mood: 'Which face fits “{{label}}”?',
@@ -101,6 +104,8 @@ export const dataImport = {
     hint: 'These rows are left out. You can fix them and import the file again: nothing is added twice.',
     causes: {
       date: '“{{value}}” is not a date we can read.',
+      incompleteDate:
+        '“{{value}}” needs a day, a month and a year. Show full dates in your spreadsheet, then save it again.',
       time: '“{{value}}” has no time we can read.',
       inFuture: '{{value}} is in the future.',
       rating: '“{{value}}” is not a rating on this scale.',
@@ -122,7 +127,7 @@ export const dataImport = {
     title: 'This file cannot be imported',
     tooLarge: 'It is over the limit of {{megabytes}} MB. Export a shorter period, or split the file.',
     empty: 'It has no logs in it. Try exporting it again.',
-    notUtf8: 'It is not saved as UTF-8 text. In your spreadsheet app, save it as “CSV UTF-8”, then try again.',
+    notUtf8: 'It is not a CSV file in UTF-8. If it is a spreadsheet, save it as “CSV UTF-8”, then try again.',
     unknownFormat:
       'It needs to be a CSV file from Migraine Buddy, Daylio, Bearable or Pressure Log, or have a date column and a 1–5 or 0–10 rating. For a backup, use “Backup and restore” in Settings.',
     missingColumn: 'The column “{{detail}}” is missing. Try exporting it again.',

@@ -37,6 +37,7 @@ export const dataImport: Translation<typeof en.dataImport> = {
     newLogs_other: '取り込む記録：{{count, number}}件',
     nothingNew: '新しい記録はありません',
     duplicates_other: '重複{{count, number}}件を除外',
+    blankRows_other: '未記入の{{count, number}}日を除外',
   },
   dateOrder: {
     question: '「{{example}}」はどの日付ですか？',
@@ -55,6 +56,7 @@ export const dataImport: Translation<typeof en.dataImport> = {
     direction: '尺度の向き',
     higherIsWorse: '{{max}}が最悪',
     higherIsBetter: '{{max}}が最良',
+    required: '先に、大きい数字の意味を選んでください。',
   },
   unknownRatings: {
     mood: '「{{label}}」はどの顔ですか？',
@@ -98,6 +100,7 @@ export const dataImport: Translation<typeof en.dataImport> = {
     hint: 'これらの行は取り込みません。修正してもう一度取り込んでも、記録は重複しません。',
     causes: {
       date: '「{{value}}」を日付として読み取れません。',
+      incompleteDate: '「{{value}}」には年・月・日が必要です。表計算アプリで年も表示して、保存し直してください。',
       time: '「{{value}}」から時刻を読み取れません。',
       inFuture: '{{value}}は未来の日付です。',
       rating: '「{{value}}」はこの尺度の値ではありません。',
@@ -119,7 +122,7 @@ export const dataImport: Translation<typeof en.dataImport> = {
     title: 'このファイルは取り込めません',
     tooLarge: '上限の{{megabytes}}MBを超えています。期間を短くして書き出すか、ファイルを分けてください。',
     empty: '記録が入っていません。もう一度書き出してみてください。',
-    notUtf8: 'UTF-8のテキストではありません。表計算アプリで「CSV UTF-8」形式で保存してから、お試しください。',
+    notUtf8: 'UTF-8のCSVファイルではありません。表計算のファイルは、「CSV UTF-8」形式で保存してから、お試しください。',
     unknownFormat:
       'Migraine Buddy、Daylio、Bearable、気圧ログのCSVファイルか、日付と1〜5または0〜10の評価の列があるCSVファイルを選んでください。バックアップは、設定の「バックアップと復元」から復元できます。',
     missingColumn: '「{{detail}}」の列がありません。もう一度書き出してみてください。',

@@ -30,7 +30,7 @@ function rateMeasurements(measurements: readonly Measurement[]): Rating {
     return { kind: 'severity', value: String(severity), face: severity >= 3 ? 1 : severity === 2 ? 2 : 3 };
   const mood = measurements.reduce((min, measurement) => Math.min(min, measurement.mood ?? Infinity), Infinity);
   if (mood === Infinity) return { kind: 'doseOnly', value: '', face: null };
-  return { kind: 'mood', value: String(mood), face: convertRating(mood, { max: 10, direction: 'higherIsBetter' }) };
+  return { kind: 'mood', value: String(mood), face: convertRating(mood, '0-10', 'higherIsBetter') };
 }
 
 function createRow(date: LocalDate, { time, measurements }: Group): ImportRow {

@@ -2,8 +2,9 @@ import { MAX_DOSE_COUNT } from '../../entries';
 import type { LocalDate } from '../../time';
 import { parseBoundedNumber, toKey } from '../cells';
 import { findColumn, findRowWithColumns, readCell, requireColumn } from '../csv';
-import { parseTime, parseTimestamp } from '../dates';
+import { parseTimestamp } from '../dates';
 import { RowError } from '../model';
+import { parseTime } from '../times';
 import { combineMeasurements, PERIODS, type Measurement } from './bearable-periods';
 import type { ImportTable, RowReader } from './format';
 
@@ -25,7 +26,8 @@ function parseTimeOfDay(cell: string): Pick<Measurement, 'period' | 'time'> {
 
 /** `amount` is a strength if `detail` ends in a unit such as "(mg)", and a count otherwise. */
 function parseDose(amount: string, detail: string): Measurement['dose'] {
-  const quantity = amount === '' ? null : parseBoundedNumber(amount, 0, Number.MAX_VALUE, 'medication');
+  const ungroupedAmount = amount.replace(/^([1-9]\d*),(?=\d{3}$)/, '$1');
+  const quantity = amount === '' ? null : parseBoundedNumber(ungroupedAmount, 0, Number.MAX_VALUE, 'medication');
   const name = detail.replace(FINAL_PARENTHESES_PATTERN, '');
   const unit = FINAL_PARENTHESES_PATTERN.exec(detail)?.[1] ?? '';
   if (name === '') throw new RowError('medication', detail);

@@ -1,8 +1,9 @@
 import type { Face } from '../../entries';
 import { joinNoteLines, toKey } from '../cells';
 import { findColumn, findRowWithColumns, readCell, requireColumn } from '../csv';
-import { parseTime, parseTimestamp } from '../dates';
+import { parseTimestamp } from '../dates';
 import { RowError } from '../model';
+import { parseTime } from '../times';
 import type { ImportTable, RowReader } from './format';
 
 const MOOD_FACES = new Map(Object.entries<Face>({ rad: 5, good: 4, meh: 3, bad: 2, fugly: 2, awful: 1 }));
@@ -27,7 +28,7 @@ export function createDaylioReader({ header }: ImportTable): RowReader {
         .split('|')
         .map((label) => label.trim())
         .filter(Boolean);
-      const note = joinNoteLines(noteColumns.map((column) => readCell(row, column)));
+      const note = joinNoteLines(noteColumns.map((column) => readCell(row, column))).replace(/<br ?\/?>/g, '\n');
       return {
         lineNumber: row.lineNumber,
         dateTime: { date, time: parseTime(readCell(row, timeColumn)) },

@@ -21,4 +21,6 @@ export interface RowReader {
   listCombinedRows?(): ImportRow[];
   /** The number of values in each category or column that is not imported. */
   omittedCounts?: ReadonlyMap<string, number>;
+  /** Returns the number of rows that were read and hold nothing but a date. */
+  countBlankRows?(): number;
 }

@@ -7,11 +7,11 @@ import { findColumn, findRowWithColumns, readCell } from '../csv';
 import { parseTimestamp } from '../dates';
 import { ImportFileError, RowError, type Rating } from '../model';
 import { matchSymptoms } from '../symptoms';
+import { MAX_OFFSET_MINUTES } from '../times';
 import type { ImportTable, RowReader } from './format';
 
 const COLUMN_COUNT = 24;
 const MIN_SEVERE_PAIN_LEVEL = 7;
-const MAX_OFFSET_MINUTES = 14 * 60;
 
 /** The English and Italian names. `index` locates the column in an export in any other language. */
 const COLUMNS = {

@@ -7,8 +7,9 @@ import { MINUTE_MS, toEpochHour, toInstantAtOffset, type LocalDateTime } from '.
 import { VOCABULARY } from '../../vocabulary';
 import { joinNoteLines, parseBoundedNumber, parseNumber, splitList, toKey } from '../cells';
 import { findColumn, findRowWithColumns, readCell, requireColumn } from '../csv';
-import { parseTime, parseTimestamp, type DateOrder } from '../dates';
+import { parseTimestamp, type DateOrder } from '../dates';
 import { RowError } from '../model';
+import { parseTime } from '../times';
 import type { ImportTable, RowReader } from './format';
 
 type ReadColumn = (column: CsvColumn) => string;

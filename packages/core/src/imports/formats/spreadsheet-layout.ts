@@ -1,40 +1,32 @@
-import { parseNumber, toKey } from '../cells';
+import { toKey } from '../cells';
 import { isWrittenDate } from '../dates';
 import { ImportFileError } from '../model';
-import type { RatingScale } from '../rating-scale';
 import type { ImportTable } from './format';
+import { isRating, type Column } from './spreadsheet-ratings';
 
 const DATE_NAME_PATTERN = /^(?:date|day$|timestamp|datum|fecha|data$|日$|月日)|date$|日付|日時|年月日/;
-const PAIN_NAME_PATTERN =
-  /pain(?!kill)|ache|migraine|severity|intensity|symptom|schmerz|dolor|douleur|頭痛(?!薬)|痛み(?!止)|つらさ|辛さ|強さ/;
-const WELLBEING_NAME_PATTERN = /mood|feel|face|wellbeing|wellness|体調|気分|調子/;
-const RATING_NAME_PATTERN = /rating|score|level|評価|点数/;
 const DATE_SAMPLE_SIZE = 20;
 const MAX_COLUMN_COUNT = 100;
-
-export interface RatingColumn extends RatingScale {
-  index: number;
-  /** Empty if the column has no header. */
-  name: string;
-}
-
-function isRating(cell: string): boolean {
-  const value = parseNumber(cell);
-  return value !== null && value >= 0 && value <= 10;
-}
 
 /** Returns -1 if the data starts on the first row, without a header. */
 export function findSpreadsheetHeader(rows: readonly string[][]): number | null {
   const dataIndex = rows.findIndex((cells) => cells.some(isRating) && cells.some(isWrittenDate));
+  const countCells = (cells: readonly string[]): number => cells.filter((cell) => cell.trim() !== '').length;
+  // Rows above the header, such as "Start date:,January", are narrower. Of equally wide rows the last is first.
   const candidates = rows
     .slice(0, dataIndex < 0 ? undefined : dataIndex)
-    .filter((cells) => cells.filter((cell) => cell.trim() !== '').length > 1 && !cells.some(isWrittenDate));
-  const header = candidates.find((cells) => cells.some((cell) => DATE_NAME_PATTERN.test(toKey(cell))));
+    .filter((cells) => countCells(cells) > 1 && !cells.some(isWrittenDate))
+    .reverse()
+    .sort((first, second) => countCells(second) - countCells(first));
+  const textRows = candidates.filter((cells) => !cells.some(isRating));
+  const header = [...textRows, ...candidates].find((cells) =>
+    cells.some((cell) => DATE_NAME_PATTERN.test(toKey(cell))),
+  );
   if (header !== undefined) return rows.indexOf(header);
-  return dataIndex < 0 ? null : rows.indexOf(candidates.filter((cells) => !cells.some(isRating)).at(-1) ?? []);
+  return dataIndex < 0 ? null : rows.indexOf(textRows[0] ?? []);
 }
 
-export function listColumns({ header, rows }: ImportTable): { index: number; name: string; cells: string[] }[] {
+export function listColumns({ header, rows }: ImportTable): Column[] {
   const length = Math.min(
     MAX_COLUMN_COUNT,
     header.length || rows.reduce((max, row) => Math.max(max, row.cells.length), 0),
@@ -48,33 +40,15 @@ export function listColumns({ header, rows }: ImportTable): { index: number; nam
 
 export function findDateColumn(table: ImportTable): number {
   const columns = listColumns({ ...table, rows: table.rows.slice(0, DATE_SAMPLE_SIZE) });
-  const namedColumns = columns.filter(({ name }) => DATE_NAME_PATTERN.test(toKey(name)));
+  // In the responses to a form, "Timestamp" is the time of submission.
+  const rankColumn = ({ name }: Column): number => Number(toKey(name) === 'timestamp');
+  const namedColumns = columns
+    .filter(({ name }) => DATE_NAME_PATTERN.test(toKey(name)))
+    .sort((first, second) => rankColumn(first) - rankColumn(second));
   const column =
     [...namedColumns, ...columns].find(({ cells }) => cells.some(isWrittenDate)) ??
     namedColumns.find(({ name }) => toKey(name) !== 'day') ??
     namedColumns[0];
   if (column === undefined) throw new ImportFileError('unknownFormat');
   return column.index;
-}
-
-function suggestScale(name: string, ratingCells: readonly string[]): RatingScale {
-  const statedMax = /(?:[01]\s*(?:[-–~〜_ ]|to)|\/|out of)\s*(5|10)\b/.exec(name.normalize('NFKC'))?.[1];
-  const fitsFivePoints = ratingCells.map(parseNumber).every((value) => value !== null && value >= 1 && value <= 5);
-  const max = statedMax === '5' || (statedMax === undefined && fitsFivePoints) ? 5 : 10;
-  const isHigherWorse =
-    PAIN_NAME_PATTERN.test(toKey(name)) || (!WELLBEING_NAME_PATTERN.test(toKey(name)) && max === 10);
-  return { max, direction: isHigherWorse ? 'higherIsWorse' : 'higherIsBetter' };
-}
-
-/** Returns the columns that can hold the rating, the likeliest first, each with its suggested scale. */
-export function listRatingColumns(table: ImportTable): RatingColumn[] {
-  const patterns = [PAIN_NAME_PATTERN, WELLBEING_NAME_PATTERN, RATING_NAME_PATTERN, /^/];
-  const rankName = (name: string): number => patterns.findIndex((pattern) => pattern.test(toKey(name)));
-  return listColumns(table)
-    .flatMap(({ index, name, cells }) => {
-      const ratingCells = cells.filter(isRating);
-      const isMostlyRatings = ratingCells.length > 0 && ratingCells.length >= cells.length / 2;
-      return isMostlyRatings ? { index, name, ...suggestScale(name, ratingCells) } : [];
-    })
-    .sort((first, second) => rankName(first.name) - rankName(second.name));
 }

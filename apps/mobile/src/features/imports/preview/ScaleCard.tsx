@@ -1,9 +1,7 @@
-import { getMinRating, RATING_DIRECTIONS, type RatingColumn } from '@pressure-log/core/imports';
+import { getRatingBounds, RATING_DIRECTIONS, RATING_RANGES, type RatingColumn } from '@pressure-log/core/imports';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListSection, RadioRow, SegmentedControl } from '../../../ui';
-
-const SCALE_MAXIMA = [5, 10] as const;
 
 interface ScaleCardProps {
   columns: readonly RatingColumn[];
@@ -32,18 +30,18 @@ export function ScaleCard({ columns, column, onChange }: ScaleCardProps): ReactN
       <Card title={t('dataImport.scale.title', { name: getColumnName(column) })}>
         <SegmentedControl
           label={t('dataImport.scale.range')}
-          options={SCALE_MAXIMA.map((max) => ({
-            value: max,
-            label: t('dataImport.scale.bounds', { min: getMinRating(max), max }),
+          options={RATING_RANGES.map((value) => ({
+            value,
+            label: t('dataImport.scale.bounds', getRatingBounds(value)),
           }))}
-          value={column.max}
-          onChange={(max) => onChange({ ...column, max })}
+          value={column.range}
+          onChange={(range) => onChange({ ...column, range })}
         />
         <SegmentedControl
           label={t('dataImport.scale.direction')}
           options={RATING_DIRECTIONS.map((value) => ({
             value,
-            label: t(`dataImport.scale.${value}`, { max: column.max }),
+            label: t(`dataImport.scale.${value}`, getRatingBounds(column.range)),
           }))}
           value={column.direction}
           onChange={(direction) => onChange({ ...column, direction })}

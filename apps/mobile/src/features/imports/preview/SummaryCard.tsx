@@ -10,11 +10,19 @@ interface SummaryCardProps {
   fileName: string;
   format: ImportFormat;
   plan: ImportPlan;
+  blankRowCount: number;
   problemCount: number;
   isPeriodKnown: boolean;
 }
 
-export function SummaryCard({ fileName, format, plan, problemCount, isPeriodKnown }: SummaryCardProps): ReactNode {
+export function SummaryCard({
+  fileName,
+  format,
+  plan,
+  blankRowCount,
+  problemCount,
+  isPeriodKnown,
+}: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const formatPeriod = usePeriodFormatter();
   const { newRows, duplicateCount, period } = plan;
@@ -31,6 +39,7 @@ export function SummaryCard({ fileName, format, plan, problemCount, isPeriodKnow
       <WrapRow>
         <Badge tone="accent" label={t(`dataImport.formats.${format}`)} />
         {duplicateCount > 0 && <Badge label={t('dataImport.summary.duplicates', { count: duplicateCount })} />}
+        {blankRowCount > 0 && <Badge label={t('dataImport.summary.blankRows', { count: blankRowCount })} />}
         {problemCount > 0 && (
           <Badge tone="caution" icon={CircleAlert} label={t('dataImport.problems.count', { count: problemCount })} />
         )}
