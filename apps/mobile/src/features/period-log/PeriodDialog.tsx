@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/context';
 import { useToday } from '../../services/hooks';
 import { Button, DateField, Dialog, FieldError, SegmentedControl, useReportWriteFailure, useToast } from '../../ui';
-import { deletePeriod, savePeriod, usePeriods } from './period-store';
+import { deletePeriod, savePeriod } from './period-store';
+import { usePeriods } from './use-periods';
 
 const STATUSES = ['ongoing', 'ended'] as const;
 

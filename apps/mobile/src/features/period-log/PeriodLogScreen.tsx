@@ -8,7 +8,7 @@ import { v4 as createUuid } from 'uuid';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useToday } from '../../services/hooks';
 import { Banner, Button, EmptyState, ListRow, ListSection, Screen } from '../../ui';
-import { usePeriods } from './period-store';
+import { usePeriods } from './use-periods';
 import { PeriodDialog } from './PeriodDialog';
 
 export function PeriodLogScreen(): ReactNode {

@@ -1,2 +1,3 @@
-export { listPeriods, mergePeriods, usePeriods } from './period-store';
+export { listPeriods, mergePeriods } from './period-store';
 export { PeriodLogScreen } from './PeriodLogScreen';
+export { usePeriods } from './use-periods';

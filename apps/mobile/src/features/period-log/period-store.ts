@@ -1,22 +1,16 @@
 import { mergePeriodLists, periodSchema, upsertPeriod, type Period } from '@pressure-log/core/periods';
 import { z } from 'zod';
-import { useStoredValue } from '../../services/hooks';
 import type { Services } from '../../services/services';
 import type { StoredValue } from '../../storage/value-store';
 
 type PeriodServices = Pick<Services, 'deviceValues'>;
 
-const PERIODS: StoredValue<readonly Period[]> = {
+export const PERIODS: StoredValue<readonly Period[]> = {
   store: 'deviceValues',
   key: 'periods',
   schema: z.array(periodSchema),
   defaultValue: [],
 };
-
-/** Returns the periods newest first, whether or not the period log is switched on. */
-export function usePeriods(): readonly Period[] {
-  return useStoredValue(PERIODS)[0];
-}
 
 export function listPeriods({ deviceValues }: PeriodServices): readonly Period[] {
   return deviceValues.getValue(PERIODS);
