@@ -24,8 +24,14 @@ export function parseLeadingRows(text: string, delimiter: string): string[][] {
   return Papa.parse<string[]>(leadingText, { delimiter, newline: '\n', preview: MAX_LEADING_ROWS }).data;
 }
 
-export function parseCsv(text: string, delimiter: string, reportProgress: ReportProgress): Promise<CsvRow[]> {
+/** Returns the non-empty rows from `startIndex` on. Rejects as soon as they exceed `maxRowCount`. */
+export function parseCsv(
+  text: string,
+  { delimiter, startIndex, maxRowCount }: { delimiter: string; startIndex: number; maxRowCount: number },
+  reportProgress: ReportProgress,
+): Promise<CsvRow[]> {
   const rows: CsvRow[] = [];
+  let rowIndex = 0;
   let lineNumber = 1;
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(normalizeCsv(text, delimiter), {
@@ -39,7 +45,8 @@ export function parseCsv(text: string, delimiter: string, reportProgress: Report
           if (errors.some(({ row }) => row === index)) {
             return reject(new ImportFileError('unbalancedQuotes', String(lineNumber)));
           }
-          rows.push({ lineNumber, cells });
+          if (rowIndex++ >= startIndex && cells.some((cell) => cell.trim() !== '')) rows.push({ lineNumber, cells });
+          if (rows.length > maxRowCount) return reject(new ImportFileError('tooManyRows'));
           lineNumber += cells.join().split(/\r\n?|\n/).length;
         }
         reportProgress(meta.cursor / text.length)

@@ -118,6 +118,7 @@ describe.each(FIXTURES)('%s saved in another way', (fixture) => {
 it.each([
   { text: '\n', code: 'empty' },
   { text: BEARABLE_HEADER, code: 'empty' },
+  { text: `Date,Pain${'\n2025-03-01,7'.repeat(50_001)}`, code: 'tooManyRows' },
   { text: 'Name,Price\nTea,300', code: 'unknownFormat' },
   { text: 'Date,Steps\n2025-03-01,9000', code: 'unknownFormat' },
   { text: 'Date,Pain,Note\n2025-03-01,7,Caf\uFFFD', code: 'notUtf8' },

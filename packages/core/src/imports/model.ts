@@ -12,7 +12,8 @@ export type ReportProgress = (fraction: number) => Promise<void>;
 /** The whole file is unreadable. `detail` is a line number or a column name. */
 export class ImportFileError extends Error {
   constructor(
-    readonly code: 'tooLarge' | 'empty' | 'notUtf8' | 'unknownFormat' | 'missingColumn' | 'unbalancedQuotes',
+    readonly code:
+      'tooLarge' | 'tooManyRows' | 'empty' | 'notUtf8' | 'unknownFormat' | 'missingColumn' | 'unbalancedQuotes',
     readonly detail = '',
   ) {
     super(`The file cannot be imported: ${code}`);

@@ -1,3 +1,4 @@
+import { MAX_ENTRIES_PER_ACCOUNT } from '../sync';
 import { parseCsv, parseLeadingRows } from './csv';
 import { findBearableHeader } from './formats/bearable';
 import { findDaylioHeader } from './formats/daylio';
@@ -18,7 +19,9 @@ const HEADER_FINDERS: [ImportFormat, (rows: readonly string[][]) => number | nul
   ['spreadsheet', findSpreadsheetHeader],
 ];
 
-function detectLayout(text: string): { format: ImportFormat; delimiter: string; headerIndex: number } | null {
+function detectLayout(
+  text: string,
+): { format: ImportFormat; delimiter: string; header: string[]; startIndex: number } | null {
   const countSplitRows = (rows: string[][]): number => rows.filter((cells) => cells.length > 1).length;
   const candidates = DELIMITERS.map((delimiter) => ({ delimiter, rows: parseLeadingRows(text, delimiter) })).sort(
     (first, second) => countSplitRows(second.rows) - countSplitRows(first.rows),
@@ -26,7 +29,8 @@ function detectLayout(text: string): { format: ImportFormat; delimiter: string; 
   for (const [format, findHeader] of HEADER_FINDERS) {
     for (const { delimiter, rows } of candidates) {
       const headerIndex = findHeader(rows);
-      if (headerIndex !== null) return { format, delimiter, headerIndex };
+      if (headerIndex !== null)
+        return { format, delimiter, header: rows[headerIndex] ?? [], startIndex: headerIndex + 1 };
     }
   }
   return null;
@@ -39,9 +43,10 @@ export async function readImportTable(text: string, reportProgress: ReportProgre
   // U+FFFD replaces invalid bytes. Our own export is always UTF-8, so there it is part of a note.
   if (layout?.format !== 'pressureLog' && text.includes('\uFFFD')) throw new ImportFileError('notUtf8');
   if (layout === null) throw new ImportFileError('unknownFormat');
-  const { format, delimiter, headerIndex } = layout;
-  const allRows = await parseCsv(text, delimiter, reportProgress);
-  const rows = allRows.slice(headerIndex + 1).filter(({ cells }) => cells.some((cell) => cell.trim() !== ''));
+  const { format, delimiter, header, startIndex } = layout;
+  // Bearable has dozens of rows per entry.
+  const maxRowCount = format === 'bearable' ? Infinity : MAX_ENTRIES_PER_ACCOUNT;
+  const rows = await parseCsv(text, { delimiter, startIndex, maxRowCount }, reportProgress);
   if (rows.length === 0) throw new ImportFileError('empty');
-  return { format, header: allRows[headerIndex]?.cells.map((cell) => cell.trim()) ?? [], rows };
+  return { format, header: header.map((cell) => cell.trim()), rows };
 }

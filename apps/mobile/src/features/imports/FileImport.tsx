@@ -1,4 +1,5 @@
 import { ImportFileError, MAX_FILE_MEGABYTES, type ParseOptions } from '@pressure-log/core/imports';
+import { MAX_ENTRIES_PER_ACCOUNT } from '@pressure-log/core/sync';
 import FileX from 'lucide-react-native/icons/file-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,11 @@ export function FileImport({ file, onPickFile }: { file: PickedFile; onPickFile:
 
   if (error !== null) {
     const { code, detail } = error instanceof ImportFileError ? error : ({ code: 'unreadable', detail: '' } as const);
-    const message = t(`dataImport.fileErrors.${code}`, { detail, megabytes: MAX_FILE_MEGABYTES });
+    const message = t(`dataImport.fileErrors.${code}`, {
+      detail,
+      megabytes: MAX_FILE_MEGABYTES,
+      maxCount: MAX_ENTRIES_PER_ACCOUNT,
+    });
     return (
       <Screen footer={<Button testID="import-choose" label={t('dataImport.chooseAnother')} onPress={onPickFile} />}>
         <View role="alert">

@@ -1,5 +1,6 @@
 import type { Face, MedicationClass } from '@pressure-log/core/entries';
 import { getRatingKey, planImport, type ParseOptions } from '@pressure-log/core/imports';
+import { MAX_ENTRIES_PER_ACCOUNT } from '@pressure-log/core/sync';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -58,6 +59,10 @@ export function ImportPreview({
   const needsFaces = plan.ratings.some((rating) => rating.face === null && !faces.has(getRatingKey(rating)));
   const needsDirection = ratingColumn?.direction === null;
   const openQuestion = needsDateOrder ? 'dateOrder' : needsDirection ? 'scale' : needsFaces ? 'unknownRatings' : null;
+  const exceedsLimit = diary.state.getState().entries.length + plan.newRows.length > MAX_ENTRIES_PER_ACCOUNT;
+  const blockingMessage = exceedsLimit
+    ? t('dataImport.fileErrors.tooManyRows', { maxCount: MAX_ENTRIES_PER_ACCOUNT })
+    : openQuestion && t(`dataImport.${openQuestion}.required`);
   const hasNewRows = plan.newRows.length > 0 || needsDateOrder;
   const pickButton = (
     <Button
@@ -69,15 +74,15 @@ export function ImportPreview({
   );
   const confirmation = (
     <>
-      {openQuestion && (
+      {blockingMessage && (
         <Text variant="footnote" color="secondaryText" align="center">
-          {t(`dataImport.${openQuestion}.required`)}
+          {blockingMessage}
         </Text>
       )}
       <Button
         testID="import-confirm"
         label={t('dataImport.confirm', { count: plan.newRows.length })}
-        disabled={openQuestion !== null}
+        disabled={blockingMessage !== null}
         isBusy={isOutdated}
         onPress={() => startImport({ plan, choices })}
       />

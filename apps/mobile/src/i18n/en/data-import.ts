@@ -126,6 +126,8 @@ export const dataImport = {
   fileErrors: {
     title: 'This file cannot be imported',
     tooLarge: 'It is over the limit of {{megabytes}} MB. Export a shorter period, or split the file.',
+    tooManyRows:
+      'This file would take your diary over the limit of {{maxCount, number}} logs. Export a shorter period.',
     empty: 'It has no logs in it. Try exporting it again.',
     notUtf8: 'It is not a CSV file in UTF-8. If it is a spreadsheet, save it as “CSV UTF-8”, then try again.',
     unknownFormat:

@@ -121,6 +121,7 @@ export const dataImport: Translation<typeof en.dataImport> = {
   fileErrors: {
     title: 'このファイルは取り込めません',
     tooLarge: '上限の{{megabytes}}MBを超えています。期間を短くして書き出すか、ファイルを分けてください。',
+    tooManyRows: '取り込むと、記録が上限の{{maxCount, number}}件を超えます。期間を短くして書き出してください。',
     empty: '記録が入っていません。もう一度書き出してみてください。',
     notUtf8: 'UTF-8のCSVファイルではありません。表計算のファイルは、「CSV UTF-8」形式で保存してから、お試しください。',
     unknownFormat:

@@ -51,13 +51,16 @@ export function createBearableReader({ header }: ImportTable): RowReader {
   const amountColumn = requireColumn(header, 'rating/amount');
   const detailColumn = requireColumn(header, 'detail');
   const notesColumn = findColumn(header, 'notes');
+  const datesByCell = new Map<string, LocalDate>();
   const measurementsByDate = new Map<LocalDate, Measurement[]>();
   const omittedCounts = new Map<string, number>();
   return {
     dateColumn,
     omittedCounts,
     readRow(row, dateOrder) {
-      const { date } = parseTimestamp(readCell(row, dateColumn), dateOrder);
+      const dateCell = readCell(row, dateColumn);
+      const date = datesByCell.get(dateCell) ?? parseTimestamp(dateCell, dateOrder).date;
+      datesByCell.set(dateCell, date);
       const category = readCell(row, categoryColumn);
       const value = IMPORTED_CATEGORY_KEYS.includes(toKey(category))
         ? parseValue(toKey(category), readCell(row, amountColumn), readCell(row, detailColumn).normalize('NFKC'))
