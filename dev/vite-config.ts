@@ -1,7 +1,8 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { transformAsync } from '@babel/core';
+import { transformSync } from '@babel/core';
 import type { InlineConfig, Plugin, ProxyOptions } from 'vite';
 import { API_PATH } from './browser/dev-api';
 
@@ -14,6 +15,7 @@ const WORKLET_LIBRARY_PATTERN =
 
 /** Applies the Babel plugin that Metro applies: without it animated styles never update. */
 function createWorkletsPlugin(): Plugin {
+  let lastIteration = Promise.resolve();
   return {
     name: 'worklets',
     enforce: 'pre',
@@ -22,7 +24,10 @@ function createWorkletsPlugin(): Plugin {
       async handler(code, filename) {
         if (filename.includes('node_modules') && !WORKLET_LIBRARY_PATTERN.test(filename.replaceAll('\\', '/')))
           return null;
-        const result = await transformAsync(code, {
+        // One file per event loop iteration: a batch would block the API, which shares this process, for seconds.
+        lastIteration = lastIteration.then(() => setImmediate());
+        await lastIteration;
+        const result = transformSync(code, {
           filename,
           babelrc: false,
           configFile: false,
