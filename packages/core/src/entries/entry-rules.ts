@@ -67,8 +67,9 @@ export function isUnwell(entry: Pick<EntryFields, 'face'>): boolean {
   return entry.face <= MAX_UNWELL_FACE;
 }
 
-export function isAddedLater(entry: EntryTime & Pick<EntryFields, 'createdAt'>): boolean {
+export function isAddedLater(entry: EntryTime & Pick<EntryFields, 'createdAt' | 'source'>): boolean {
   return (
+    entry.source !== 'import' &&
     entry.createdAt - entry.loggedFor >= ADDED_LATER_DELAY_MS &&
     toLocalDate(entry.createdAt, entry.timeZone) > getEntryDateTime(entry).date
   );

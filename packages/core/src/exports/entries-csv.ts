@@ -57,7 +57,7 @@ function createRow(entry: Entry, language: Language): Record<CsvColumn, string |
     tags: entry.tags.map((tag) => tags[tag]).join(CSV_LIST_SEPARATOR),
     impact: entry.impact ?? '',
     note: formatCsvText(entry.note),
-    added_later: entry.source !== 'import' && isAddedLater(entry) ? 'yes' : 'no',
+    added_later: isAddedLater(entry) ? 'yes' : 'no',
     latitude: entry.cell?.lat ?? '',
     longitude: entry.cell?.lon ?? '',
     time_zone: entry.timeZone,
