@@ -13,7 +13,7 @@ import {
   type DateRange,
   type LocalDateTime,
 } from '../time';
-import { MAX_IMPORTED_NOTE_CODE_POINTS, MAX_NOTE_CODE_POINTS, type EntryFields } from './entry';
+import { MAX_IMPORTED_NOTE_CODE_POINTS, MAX_NOTE_CODE_POINTS, type Entry, type EntryFields } from './entry';
 
 export const MAX_BACKDATE_DAYS = 30;
 const MAX_UNWELL_FACE = 2;
@@ -124,4 +124,15 @@ export function readEntryPressure(
   const hour = toEpochHour(loggedFor);
   const tenths = getPressureTenths(series, hour);
   return cell === null || tenths === null ? null : { tenths, cell, hour };
+}
+
+/** Returns false once the user has deleted or edited the entry, because Undo would then discard more than a tap. */
+export function canUndoLog(loggedEntry: Entry, entries: readonly Entry[]): boolean {
+  const entry = entries.find(({ id }) => id === loggedEntry.id);
+  return (
+    entry?.face === loggedEntry.face &&
+    entry.loggedFor === loggedEntry.loggedFor &&
+    entry.impact === null &&
+    [entry.symptoms, entry.doses, entry.tags, entry.note].every((details) => details.length === 0)
+  );
 }

@@ -1,4 +1,4 @@
-import { getEntryDateTime, type Entry } from '@pressure-log/core/entries';
+import { canUndoLog, getEntryDateTime, type Entry } from '@pressure-log/core/entries';
 import { MINUTE_MS } from '@pressure-log/core/time';
 import { memo, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { useServices } from '../../services/context';
 import { useToday } from '../../services/hooks';
 import { Button, FieldError, radius, spacing, Text, useTheme } from '../../ui';
-import { canUndoLog, type QuickLog } from './quick-log';
+import type { QuickLog } from './quick-log';
 
 /** Long enough for someone in pain to put the phone down before adding details. */
 const CONFIRMATION_DURATION_MS = 5 * MINUTE_MS;

@@ -1,10 +1,10 @@
-import { getEntryDateTime, isAddedLater } from '@pressure-log/core/entries';
+import { canUndoLog, getEntryDateTime, isAddedLater } from '@pressure-log/core/entries';
 import { CURRENT_LOCATION_ID } from '@pressure-log/core/locations';
 import { HOUR_MS, toEpochHour } from '@pressure-log/core/time';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { openMemoryServices } from '../../../../../test/support/memory-services';
 import { getForecastQueryKey } from '../../weather/query-keys';
-import { canUndoLog, QuickLog } from './quick-log';
+import { QuickLog } from './quick-log';
 
 let services, stores, device, listEntries, quickLog, onLogNow;
 beforeEach(async () => {

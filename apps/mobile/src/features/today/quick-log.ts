@@ -13,17 +13,6 @@ interface QuickLogState {
   failedAction: 'log' | 'undo' | null;
 }
 
-/** Returns false once the user has deleted or edited the entry, because Undo would then discard more than a tap. */
-export function canUndoLog(loggedEntry: Entry, entries: readonly Entry[]): boolean {
-  const entry = entries.find(({ id }) => id === loggedEntry.id);
-  return (
-    entry?.face === loggedEntry.face &&
-    entry.loggedFor === loggedEntry.loggedFor &&
-    entry.impact === null &&
-    [entry.symptoms, entry.doses, entry.tags, entry.note].every((details) => details.length === 0)
-  );
-}
-
 /** One-tap logging. Its methods never reject: the outcome is in `state`, which only the confirmation renders. */
 export class QuickLog {
   readonly state = createStore<QuickLogState>(() => ({ loggedEntry: null, failedAction: null }));
