@@ -1,6 +1,6 @@
 /** Builds the release bundle of each platform, compiles it to Hermes bytecode, and inspects the server build. */
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { join, relative, resolve, sep } from 'node:path';
 import { MOBILE_DIRECTORY, ROOT_DIRECTORY, runReactNativeCommand } from './react-native-cli';
@@ -41,7 +41,15 @@ function checkReleaseBundle(platform: string): void {
   console.log(`${platform}: ${sources.length} modules, ${statSync(bytecodePath).size} bytes of unoptimized bytecode`);
 }
 
+/** Node resolves every import before the server reports its missing settings. */
+function checkServerImports(): void {
+  const entryPath = join(ROOT_DIRECTORY, 'apps/server/dist/main.js');
+  const { stderr } = spawnSync(process.execPath, [entryPath], { env: {}, encoding: 'utf8' });
+  assert(stderr.includes('Invalid configuration'), `${entryPath} failed to load: ${stderr}`);
+}
+
 const metafileText = readFileSync(join(ROOT_DIRECTORY, 'apps/server/dist/metafile.json'), 'utf8');
 assertNoToolingModule(Object.keys((JSON.parse(metafileText) as { inputs: object }).inputs), 'apps/server/src/main.ts');
+checkServerImports();
 checkReleaseBundle('ios');
 checkReleaseBundle('android');
