@@ -42,7 +42,7 @@ function parsePath(path: string): MirrorRequest | null {
   return step % stepInterval === 0 ? { model, runHour, step, isIndex: indexSuffix !== undefined } : null;
 }
 
-function buildFile({ model }: MirrorFile, { pressure, orography }: FileMessages): { index: Buffer; data: Buffer } {
+function buildFile({ model, isIndex }: MirrorRequest, { pressure, orography }: FileMessages): Buffer {
   const entries = [
     { gfs: 'PRES:tropopause', ecmwf: 'z:pl', message: OTHER_MESSAGE },
     { gfs: 'PRES:surface', ecmwf: 'sp:sfc', message: pressure },
@@ -59,7 +59,7 @@ function buildFile({ model }: MirrorFile, { pressure, orography }: FileMessages)
         : `${JSON.stringify({ param, levtype, _offset: offset, _length: message.length })}\n`;
     offset += message.length;
   }
-  return { index: Buffer.from(index), data: Buffer.concat(entries.map((entry) => entry.message)) };
+  return isIndex ? Buffer.from(index) : Buffer.concat(entries.map((entry) => entry.message));
 }
 
 /** @param getMessages Returns null for a file that is not published. */
@@ -71,9 +71,8 @@ export async function startWeatherMirror(
     if (request !== null) mirror.requests.push(request);
     const messages = request && getMessages(request);
     if (request === null || messages === null) return void response.writeHead(404).end();
-    const { index, data } = buildFile(request, messages);
+    const file = buildFile(request, messages);
     const range = /^bytes=(\d+)-(\d+)?$/.exec(headers.range ?? '');
-    const file = request.isIndex ? index : data;
     const body = range === null ? file : file.subarray(Number(range[1]), Number(range[2] ?? Infinity) + 1);
     if (mirror.injectFault(request, response, body)) return;
     response.writeHead(range === null ? 200 : 206, { 'content-length': body.length }).end(body);

@@ -79,7 +79,7 @@ describe('the GRIB2 decoder agrees with ecCodes', () => {
     "after moving %s to the archive's grid",
     (name) => {
       const [{ message, expected }] = readMessages(name);
-      const field = decodeField(message, { divisor: 10, minimum: 0, maximum: 12_000 });
+      const field = decodeField(message, { divisor: 10, minimum: 0, maximum: 12_000 }, ARCHIVE_GRID);
       for (const point of expected.points) {
         expect(field[getPointIndex(ARCHIVE_GRID, point)], point.name).toBe(Math.round(point.value / 10));
       }

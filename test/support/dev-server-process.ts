@@ -1,5 +1,13 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { cp, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { build } from 'esbuild';
+import serverPackage from '../../apps/server/package.json';
+import rootPackage from '../../package.json';
+
+/** Inside the server's package, so that the bundle resolves its dependencies. */
+const OUTPUT_DIRECTORY = 'apps/server/dist/dev-server';
 
 interface DevServerProcess {
   url: string;
@@ -9,9 +17,25 @@ interface DevServerProcess {
   kill: () => Promise<void>;
 }
 
+/** Bundles like the production build. The TypeScript loader would add over a second to each ingestion pass. */
+async function buildDevServer(): Promise<void> {
+  const packageNames = Object.keys({ ...serverPackage.dependencies, ...rootPackage.devDependencies });
+  await build({
+    entryPoints: ['test/support/dev-server-entry.ts', 'apps/server/src/weather/ingestion/ingestion.worker.ts'],
+    entryNames: '[name]',
+    outdir: OUTPUT_DIRECTORY,
+    bundle: true,
+    external: packageNames.filter((name) => !name.startsWith('@pressure-log/')),
+    platform: 'node',
+    format: 'esm',
+  });
+  await cp('apps/server/src/database/migrations', join(OUTPUT_DIRECTORY, 'migrations'), { recursive: true });
+}
+
 export async function forkDevServer(environment: Record<string, string>): Promise<DevServerProcess> {
-  const child = fork(new URL('./dev-server-entry.ts', import.meta.url), {
-    execArgv: ['--import', new URL('../../dev/register-typescript.js', import.meta.url).href],
+  await buildDevServer();
+  const child = fork(join(OUTPUT_DIRECTORY, 'dev-server-entry.js'), {
+    execArgv: [],
     env: { PORT: '0', RATE_LIMIT_PER_MINUTE: '1000000', ...environment },
   });
   const exit = once(child, 'exit');
@@ -35,6 +59,7 @@ export async function forkDevServer(environment: Record<string, string>): Promis
     async kill() {
       child.kill('SIGKILL');
       await exit;
+      await rm(OUTPUT_DIRECTORY, { recursive: true });
     },
   };
 }
