@@ -48,7 +48,7 @@ export function createSummaryContent({ summary, counts, t, formatter }: ContentS
   return {
     labels: t('doctorSummary.labels', { returnObjects: true }),
     marks: t('doctorSummary.marks', { returnObjects: true }),
-    period: t('doctorSummary.dateRange', formatDates(total, 'date')),
+    period: t('common.dateRange', formatDates(total, 'date')),
     headline:
       latestBlock.loggedDayCount === 0
         ? t('doctorSummary.noRecentLogs')
@@ -61,7 +61,7 @@ export function createSummaryContent({ summary, counts, t, formatter }: ContentS
     blocks: blocks.map((block) => ({
       startDate: block.startDate,
       endDate: block.endDate,
-      label: t('doctorSummary.dateRange', formatDates(block, 'monthDay')),
+      label: t('common.dateRange', formatDates(block, 'monthDay')),
       stackedLabel: t('doctorSummary.stackedDateRange', formatDates(block, 'monthDay')),
     })),
     sections: createTableSections(summary, t),

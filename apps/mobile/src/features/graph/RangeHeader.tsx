@@ -38,7 +38,7 @@ export function RangeHeader({ range, bounds, timeZone, onRangeChange }: RangeHea
       >
         {startDate === endDate
           ? formatDate(startDate, 'weekdayMonthDay')
-          : t('graph.dateRange', { start: formatDate(startDate, 'monthDay'), end: formatDate(endDate, 'monthDay') })}
+          : t('common.dateRange', { start: formatDate(startDate, 'monthDay'), end: formatDate(endDate, 'monthDay') })}
       </Text>
       <IconButton
         icon={ChevronRight}

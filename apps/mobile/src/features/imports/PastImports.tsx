@@ -1,17 +1,17 @@
 import { listImportBatches, type ImportBatch } from '@pressure-log/core/imports';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDateRangeFormatter } from '../../i18n/use-date-range-formatter';
 import { useServices } from '../../services/context';
 import { useEntries } from '../../services/hooks';
 import { deleteEntriesInBulk } from '../../sync/bulk-deletion';
 import { Button, ListRow, ListSection, useConfirmation, useReportWriteFailure, useToast } from '../../ui';
-import { usePeriodFormatter } from './use-period-formatter';
 
 export function PastImports(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const entries = useEntries();
-  const formatPeriod = usePeriodFormatter();
+  const formatPeriod = useDateRangeFormatter();
   const requestConfirmation = useConfirmation();
   const reportWriteFailure = useReportWriteFailure();
   const showToast = useToast();

@@ -1,11 +1,11 @@
 import { isPeriodOngoing, type Period } from '@pressure-log/core/periods';
-import { toEpochDay } from '@pressure-log/core/time';
+import { countDates } from '@pressure-log/core/time';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { useFormatter } from '../../i18n/use-formatter';
+import { useDateRangeFormatter } from '../../i18n/use-date-range-formatter';
 import { useToday } from '../../services/hooks';
 import { Banner, Button, EmptyState, ListRow, ListSection, Screen } from '../../ui';
 import { usePeriods } from './use-periods';
@@ -13,20 +13,15 @@ import { PeriodDialog } from './PeriodDialog';
 
 export function PeriodLogScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatter();
+  const formatDateRange = useDateRangeFormatter();
   const today = useToday();
   const periods = usePeriods();
   const [editedPeriod, setEditedPeriod] = useState<Period | null>(null);
   const ongoingPeriod = periods[0] && isPeriodOngoing(periods[0], today) ? periods[0] : null;
 
-  function formatDates({ startDate, endDate }: Period): string {
-    if (endDate === null || endDate === startDate) return formatDate(startDate, 'date');
-    return t('periodLog.range', { start: formatDate(startDate, 'date'), end: formatDate(endDate, 'date') });
-  }
-
   function formatDuration(period: Period): string {
     if (period.endDate === null) return t(period === ongoingPeriod ? 'periodLog.ongoing' : 'periodLog.noEndDate');
-    return t('periodLog.dayCount', { count: toEpochDay(period.endDate) - toEpochDay(period.startDate) + 1 });
+    return t('periodLog.dayCount', { count: countDates({ ...period, endDate: period.endDate }) });
   }
 
   const footer = (
@@ -56,7 +51,7 @@ export function PeriodLogScreen(): ReactNode {
             <ListRow
               key={period.id}
               testID="period-row"
-              title={formatDates(period)}
+              title={formatDateRange({ ...period, endDate: period.endDate ?? period.startDate })}
               subtitle={formatDuration(period)}
               onPress={() => setEditedPeriod(period)}
             />

@@ -12,6 +12,7 @@ export const common = {
   yesterday: 'Yesterday',
   pro: 'Pro',
   currentLocation: 'Current location',
+  dateRange: '{{start}} – {{end}}',
   listSeparator: ', ',
   saveFailed: 'That change was not saved. Check that your phone has free space, then try again.',
   screenError: { title: 'This screen could not be shown', message: 'Your saved logs are not affected.' },

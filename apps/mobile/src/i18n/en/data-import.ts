@@ -26,7 +26,6 @@ export const dataImport = {
   chooseAnother: 'Choose another file',
   reading: 'Reading your file…',
   storing: 'Adding your logs…',
-  period: '{{start}} – {{end}}',
   showMore: 'Show more ({{remaining, number}} left)',
   confirm_one: 'Import {{count}} log',
   confirm_other: 'Import {{count, number}} logs',

@@ -8,7 +8,6 @@ export const doctorSummary = {
     calendar: 'Calendar',
     countsTitle: 'Pressure drops',
   },
-  dateRange: '{{start}} – {{end}}',
   stackedDateRange: '{{start}} –\n{{end}}',
   headline:
     'Last 30 days: unwell on {{unwellDays}}, headache on {{headacheDays}}, headache medicine on {{medicationDays}}.',

@@ -6,7 +6,6 @@ export const graph = {
   rangeLabel: 'Days shown',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
-  dateRange: '{{start}} – {{end}}',
   dateTime: '{{date}}, {{time}}',
   marker: 'Log of {{date}}, {{time}}: {{face}}',
   noValue: 'No data for this hour',

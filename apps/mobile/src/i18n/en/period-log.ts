@@ -12,7 +12,6 @@ export const periodLog = {
   ongoing: 'Ongoing',
   ended: 'Ended',
   noEndDate: 'No end date',
-  range: '{{start}} – {{end}}',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
   deleted: 'Period deleted',

@@ -15,6 +15,7 @@ export const common: Translation<typeof en.common> = {
   yesterday: '昨日',
   pro: 'Pro',
   currentLocation: '現在地',
+  dateRange: '{{start}}〜{{end}}',
   listSeparator: '、',
   saveFailed: '変更を保存できませんでした。端末の空き容量を確認して、もう一度お試しください。',
   screenError: { title: 'この画面を表示できませんでした', message: '保存済みの記録に影響はありません。' },

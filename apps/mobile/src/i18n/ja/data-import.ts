@@ -28,7 +28,6 @@ export const dataImport: Translation<typeof en.dataImport> = {
   chooseAnother: '別のファイルを選ぶ',
   reading: 'ファイルを読み込み中…',
   storing: '記録を追加中…',
-  period: '{{start}}〜{{end}}',
   showMore: 'さらに表示（残り{{remaining, number}}件）',
   confirm_other: '{{count, number}}件を取り込む',
   imported_other: '{{count, number}}件を取り込みました',

@@ -11,7 +11,6 @@ export const doctorSummary: Translation<typeof en.doctorSummary> = {
     calendar: 'カレンダー',
     countsTitle: '気圧低下との関係',
   },
-  dateRange: '{{start}}〜{{end}}',
   stackedDateRange: '{{start}}\n〜\n{{end}}',
   headline: '直近30日：不調{{unwellDays}}、頭痛{{headacheDays}}、頭痛薬の服用{{medicationDays}}',
   noRecentLogs: '直近30日の記録はありません。',

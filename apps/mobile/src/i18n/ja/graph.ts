@@ -8,7 +8,6 @@ export const graph: Translation<typeof en.graph> = {
   later: '次へ',
   rangeLabel: '表示する日数',
   days_other: '{{count}}日',
-  dateRange: '{{start}}〜{{end}}',
   dateTime: '{{date}} {{time}}',
   marker: '{{date}} {{time}}の記録：{{face}}',
   noValue: 'この時間のデータはありません',

@@ -15,7 +15,6 @@ export const periodLog: Translation<typeof en.periodLog> = {
   ongoing: '継続中',
   ended: '終了',
   noEndDate: '終了日なし',
-  range: '{{start}}〜{{end}}',
   dayCount_other: '{{count}}日間',
   deleted: '生理の記録を削除しました',
   errors: {

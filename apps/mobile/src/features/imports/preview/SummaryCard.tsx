@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDateRangeFormatter } from '../../../i18n/use-date-range-formatter';
 import { Badge, Card, Text, WrapRow } from '../../../ui';
-import { usePeriodFormatter } from '../use-period-formatter';
 
 interface SummaryCardProps {
   fileName: string;
@@ -24,7 +24,7 @@ export function SummaryCard({
   isPeriodKnown,
 }: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
-  const formatPeriod = usePeriodFormatter();
+  const formatPeriod = useDateRangeFormatter();
   const { newRows, duplicateCount, period } = plan;
   return (
     <Card>
