@@ -1,4 +1,4 @@
-import { MAX_SEARCH_QUERY_LENGTH, type LocationMatch } from '@pressure-log/core/geocoding';
+import type { LocationMatch } from '@pressure-log/core/geocoding';
 import { isSameCell } from '@pressure-log/core/pressure';
 import { useMutation } from '@tanstack/react-query';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -8,8 +8,9 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../services/context';
 import { useLocations, useStoredValue } from '../../services/hooks';
 import { IS_ONBOARDED } from '../../storage/preferences';
-import { Button, Screen, Text, TextField, useReportWriteFailure, useToast } from '../../ui';
+import { Button, Screen, Text, useReportWriteFailure, useToast } from '../../ui';
 import { FollowDeviceError, useFollowDevice } from './FollowDevice';
+import { LocationSearchField } from './LocationSearchField';
 import { addSavedLocation, saveCurrentLocation } from './location-actions';
 import { SearchResults } from './SearchResults';
 
@@ -59,16 +60,11 @@ export function LocationSearchScreen({ navigation, route }: ScreenProps<'Locatio
         )
       }
     >
-      <TextField
+      <LocationSearchField
         testID="location-search"
         autoFocus
-        autoCorrect={false}
         autoCapitalize="words"
         clearButtonMode="while-editing"
-        returnKeyType="search"
-        maxLength={MAX_SEARCH_QUERY_LENGTH}
-        label={t('locations.search.label')}
-        placeholder={t('locations.search.placeholder')}
         value={text}
         onChangeText={setText}
       />

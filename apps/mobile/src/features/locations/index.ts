@@ -1,3 +1,4 @@
+export { LocationSearchField } from './LocationSearchField';
 export { updateDeviceLocation } from './location-actions';
 export { LocationSearchScreen } from './LocationSearchScreen';
 export { LocationsScreen } from './LocationsScreen';

@@ -1,12 +1,11 @@
-import { MAX_SEARCH_QUERY_LENGTH } from '@pressure-log/core/geocoding';
 import type { LocationFields } from '@pressure-log/core/locations';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatLocationName } from '../../../i18n/format-location-name';
 import { useLocations } from '../../../services/hooks';
-import { Button, Dialog, DialogList, ListRow, ListSection, TextField } from '../../../ui';
-import { LocationSearchResults } from '../../locations';
+import { Button, Dialog, DialogList, ListRow, ListSection } from '../../../ui';
+import { LocationSearchField, LocationSearchResults } from '../../locations';
 
 export type ImportLocation = Pick<LocationFields, 'name' | 'cell' | 'timeZone'>;
 
@@ -22,15 +21,7 @@ function LocationDialog({
   const [text, setText] = useState('');
   return (
     <Dialog title={t('dataImport.location.title')} onClose={onClose}>
-      <TextField
-        autoCorrect={false}
-        returnKeyType="search"
-        maxLength={MAX_SEARCH_QUERY_LENGTH}
-        label={t('locations.search.label')}
-        placeholder={t('locations.search.placeholder')}
-        value={text}
-        onChangeText={setText}
-      />
+      <LocationSearchField value={text} onChangeText={setText} />
       {text.trim() === '' ? (
         <DialogList>
           {locations.map((location) => (
