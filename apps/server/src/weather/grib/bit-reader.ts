@@ -2,7 +2,7 @@ import { GribError } from './grib-error';
 
 const MAX_BIT_COUNT = 32;
 /** One 32-bit load yields this many bits at any bit offset. */
-const BITS_PER_LOAD = 25;
+export const BITS_PER_LOAD = 25;
 
 /** Reads unsigned integers, most significant bit first. */
 export class BitReader {
@@ -10,7 +10,7 @@ export class BitReader {
 
   /** @param view Must extend at least four octets past `endBitOffset`, as the end marker of a message does. */
   constructor(
-    private readonly view: DataView,
+    readonly view: DataView,
     private readonly endBitOffset: number,
   ) {}
 
@@ -20,22 +20,6 @@ export class BitReader {
     this.skipBits(bitCount);
     // JavaScript reduces a shift by 32 to a shift by 0, so a bitCount of 0 needs two shifts.
     return (word >>> 1) >>> (31 - bitCount);
-  }
-
-  /** Stores `addend` plus one integer of `bitCount` bits at each index from `startIndex` up to `endIndex`. */
-  readIntegers(output: Float64Array, startIndex: number, endIndex: number, bitCount: number, addend: number): void {
-    if (bitCount === 0) {
-      output.fill(addend, startIndex, endIndex);
-    } else if (bitCount > BITS_PER_LOAD) {
-      for (let index = startIndex; index < endIndex; index++) output[index] = addend + this.readWideBits(bitCount);
-    } else {
-      const { view } = this;
-      let { bitOffset } = this;
-      this.skipBits((endIndex - startIndex) * bitCount);
-      for (let index = startIndex; index < endIndex; index++, bitOffset += bitCount) {
-        output[index] = addend + ((view.getInt32(bitOffset >>> 3) << (bitOffset & 7)) >>> (32 - bitCount));
-      }
-    }
   }
 
   /** Reads a sign bit and a magnitude, `bitCount` bits in all. */
@@ -67,6 +51,15 @@ export class BitReader {
     return new BitReader(view, bitCount);
   }
 
+  /** Returns the offset of the first skipped bit. */
+  skipBits(bitCount: number): number {
+    const { bitOffset } = this;
+    if (bitOffset + bitCount > this.endBitOffset)
+      throw new GribError('Truncated section: its content exceeds its length');
+    this.bitOffset = bitOffset + bitCount;
+    return bitOffset;
+  }
+
   private readWideBits(bitCount: number): number {
     if (bitCount > MAX_BIT_COUNT) throw new GribError(`Unsupported integer width of ${bitCount} bits`);
     return this.readBits(bitCount - 16) * 0x10000 + this.readBits(16);
@@ -74,11 +67,5 @@ export class BitReader {
 
   private peekWord(): number {
     return this.view.getInt32(this.bitOffset >>> 3) << (this.bitOffset & 7);
-  }
-
-  private skipBits(bitCount: number): void {
-    const bitOffset = this.bitOffset + bitCount;
-    if (bitOffset > this.endBitOffset) throw new GribError('Truncated section: its content exceeds its length');
-    this.bitOffset = bitOffset;
   }
 }
