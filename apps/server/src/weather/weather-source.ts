@@ -21,6 +21,6 @@ export interface WeatherSource {
   /** Reads one row at most, so callers can validate a cache with it. */
   readStatus(): Promise<WeatherStatus | null>;
   readCell(cell: GridCell, range: HourRange): Promise<CellWeather | null>;
-  /** Returns one result per cell, in the order of `cells`. Neighbouring cells share the decoding work. */
+  /** Returns one result per cell, in the order of `cells`. Many cells share one query. */
   readCells(cells: readonly GridCell[], range: HourRange): Promise<CellWeather[] | null>;
 }

@@ -1,7 +1,7 @@
 import { snapToGrid } from '@pressure-log/core/pressure';
 import { describe, expect, it } from 'vitest';
 import { createGlobalField } from './global-field';
-import { decodeCellDay, decodeDay, encodeDay, getTilePosition } from './tile-codec';
+import { decodeCell, decodeDay, encodeDay, getTilePosition } from './tile-codec';
 
 const noisyField = createGlobalField().map((_, index) => 1 + ((Math.imul(index, index * 7 + 3) >>> 3) % 16_383));
 const alternatingField = createGlobalField().map((_, index) => (index % 2) * 16_383);
@@ -31,9 +31,11 @@ describe('the tile codec', () => {
   ])(
     'reads $lat, $lon from row $row, column $column, and a missing hour as null',
     ({ row, column, ...coordinates }) => {
-      const tenths = [null, null, null];
       const position = getTilePosition(snapToGrid(coordinates));
-      decodeCellDay(tiles[position.tileIndex], position, tenths, -1);
+      const tile = tiles[position.tileIndex];
+      const strip = tile.subarray(...[0, 2].map((offset) => tile.readUInt16BE(2 * position.stripIndex + offset)));
+      const strips = Buffer.concat([Buffer.of(0, 0, 0, 1), strip, Buffer.alloc(4)]);
+      const tenths = decodeCell(strips, position.column, { startHour: 25, endHour: 28 });
       const index = row * 1440 + column;
       expect(tenths).toEqual([nearbyField[index], null, noisyField[index]]);
     },
