@@ -1,35 +1,45 @@
-import { canUndoLog, getEntryDateTime, type Entry } from '@pressure-log/core/entries';
-import { MINUTE_MS } from '@pressure-log/core/time';
-import { memo, useEffect, type ReactNode } from 'react';
+import { getEntryDateTime, type Entry } from '@pressure-log/core/entries';
+import { memo, useEffect, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormatter } from '../../i18n/use-formatter';
 import { useRootNavigation } from '../../navigation/routes';
-import { useServices } from '../../services/context';
 import { useToday } from '../../services/hooks';
 import { Button, FieldError, radius, spacing, Text, useTheme } from '../../ui';
 import type { QuickLog } from './quick-log';
 
-/** Long enough for someone in pain to put the phone down before adding details. */
-const CONFIRMATION_DURATION_MS = 5 * MINUTE_MS;
-
-function useConfirmedEntry(loggedEntry: Entry | null): Entry | null {
-  const { diary, deviceState } = useServices();
-  const isRecent = useStore(deviceState, ({ now }) => now - (loggedEntry?.createdAt ?? 0) < CONFIRMATION_DURATION_MS);
-  const canUndo = useStore(diary.state, ({ entries }) => loggedEntry !== null && canUndoLog(loggedEntry, entries));
-  return isRecent && canUndo ? loggedEntry : null;
+interface LogStatusProps {
+  quickLog: QuickLog;
 }
 
-/** Shows the question, and after a tap its confirmation. It is all that a tap renders before the next paint. */
-export const LogStatus = memo(function LogStatus({ quickLog }: { quickLog: QuickLog }): ReactNode {
+const UndoButton = memo(function UndoButton({ quickLog }: LogStatusProps): ReactNode {
+  const { t } = useTranslation();
+  function undoLog(): void {
+    const entry = quickLog.findConfirmedEntry();
+    if (entry !== null) void quickLog.undoLog(entry.id);
+  }
+  return <Button variant="plain" label={t('common.undo')} onPress={undoLog} style={styles.button} />;
+});
+
+const AddDetailsButton = memo(function AddDetailsButton({ quickLog }: LogStatusProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const openEditor = (): void => navigation.navigate('EntryEditor', { entryId: quickLog.findConfirmedEntry()?.id });
+  return <Button variant="plain" label={t('today.addDetails')} onPress={openEditor} style={styles.button} />;
+});
+
+/**
+ * Shows the question, and after a tap its confirmation. It is all that a tap renders before the next paint, so every
+ * element is mounted in advance, and the buttons read the entry when they are pressed.
+ */
+export const LogStatus = memo(function LogStatus({ quickLog }: LogStatusProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const navigation = useRootNavigation();
   const { formatTime } = useFormatter();
   const today = useToday();
-  const { loggedEntry, failedAction } = useStore(quickLog.state);
-  const entry = useConfirmedEntry(loggedEntry);
+  const { failedAction } = useStore(quickLog.state);
+  const entry = useSyncExternalStore(quickLog.subscribeToConfirmedEntry, quickLog.findConfirmedEntry);
 
   function describeEntry(confirmedEntry: Entry): string {
     const { date, time } = getEntryDateTime(confirmedEntry);
@@ -59,27 +69,15 @@ export const LogStatus = memo(function LogStatus({ quickLog }: { quickLog: Quick
           <Text role="heading" variant={entry === null ? 'headline' : 'label'}>
             {title}
           </Text>
-          {description !== null && (
-            <Text variant="caption" color="secondaryText">
-              {description}
-            </Text>
-          )}
+          <Text variant="caption" color="secondaryText" style={entry === null && styles.hidden}>
+            {description ?? ''}
+          </Text>
         </View>
         <View style={styles.actions}>
-          {entry !== null && (
-            <Button
-              variant="plain"
-              label={t('common.undo')}
-              onPress={() => void quickLog.undoLog(entry.id)}
-              style={styles.button}
-            />
-          )}
-          <Button
-            variant="plain"
-            label={t('today.addDetails')}
-            onPress={() => navigation.navigate('EntryEditor', { entryId: entry?.id })}
-            style={styles.button}
-          />
+          <View style={entry === null ? styles.hidden : styles.actions}>
+            <UndoButton quickLog={quickLog} />
+          </View>
+          <AddDetailsButton quickLog={quickLog} />
         </View>
       </View>
     </>
@@ -97,5 +95,6 @@ const styles = StyleSheet.create({
   },
   texts: { flexGrow: 1, flexShrink: 1, paddingStart: spacing.md },
   actions: { flexDirection: 'row', flexShrink: 1 },
+  hidden: { display: 'none' },
   button: { flexShrink: 1, paddingHorizontal: spacing.md },
 });

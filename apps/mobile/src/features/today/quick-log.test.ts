@@ -1,6 +1,6 @@
-import { canUndoLog, getEntryDateTime, isAddedLater } from '@pressure-log/core/entries';
+import { getEntryDateTime, isAddedLater } from '@pressure-log/core/entries';
 import { CURRENT_LOCATION_ID } from '@pressure-log/core/locations';
-import { HOUR_MS, toEpochHour } from '@pressure-log/core/time';
+import { HOUR_MS, MINUTE_MS, toEpochHour } from '@pressure-log/core/time';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { openMemoryServices } from '../../../../../test/support/memory-services';
 import { getForecastQueryKey } from '../../weather/query-keys';
@@ -46,9 +46,18 @@ it('offers Undo only until the user has added details', async () => {
   await quickLog.logNow(2);
   const { loggedEntry } = quickLog.state.getState();
   await services.diary.updateEntries([loggedEntry.id], () => ({ cell: { lat: 0, lon: 0 } }));
-  expect(canUndoLog(loggedEntry, listEntries())).toBe(true);
+  expect(quickLog.findConfirmedEntry()).toBe(loggedEntry);
   await services.diary.updateEntries([loggedEntry.id], () => ({ note: 'Behind the left eye' }));
-  expect(canUndoLog(loggedEntry, listEntries())).toBe(false);
+  expect(quickLog.findConfirmedEntry()).toBeNull();
+});
+
+it('reports the confirmed entry once it is stored, and null after five minutes', async () => {
+  let confirmedEntry = null;
+  quickLog.subscribeToConfirmedEntry(() => (confirmedEntry = quickLog.findConfirmedEntry()));
+  await quickLog.logNow(2);
+  expect(confirmedEntry.id).toBe(listEntries()[0].id);
+  services.deviceState.setState({ now: device.now + 5 * MINUTE_MS });
+  expect(confirmedEntry).toBeNull();
 });
 
 it.each([
