@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 const sharedOptions = {
   // Worker threads inherit the flag, and need it to load TypeScript.
   execArgv: ['--import', new URL('./dev/register-typescript.js', import.meta.url).href],
+  // No test mocks a module, so a worker loads the server once instead of once per file.
+  isolate: false,
   testTimeout: 120_000,
   hookTimeout: 120_000,
 };
