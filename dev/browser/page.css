@@ -36,6 +36,10 @@ html {
   display: flex !important;
   visibility: hidden;
 }
+/* A phone detaches an inactive tab. The web navigator only lowers it, so the browser would keep painting it. */
+[style*='z-index: -1'] > [aria-hidden='true'] {
+  content-visibility: hidden;
+}
 
 @media (min-width: 820px) {
   html {
