@@ -53,14 +53,18 @@ it('acceptance check 2: counts are hidden before the minimum', async () => {
   await addEntries([createEntry(0)]);
   await expect(countsCard).toContainText('unwell on 0 of 10');
 
-  await page.route('**/weather/pressure?lat=35.75*', (route) => route.abort());
+  // Requests fail until the next click, because a background download that succeeded would remove "Try again".
+  await page.evaluate(() => window.addEventListener('click', () => (window.wasClicked = true), { capture: true }));
+  await page.route('**/weather/pressure?lat=35.75*', async (route) =>
+    (await page.evaluate(() => window.wasClicked)) ? route.continue() : route.abort(),
+  );
   await addEntries([createEntry(35, { lat: 35.75, lon: 139.75 })]);
   await expect(countsCard).toContainText('Past pressure has not been downloaded yet');
   await expect(countsCard).not.toContainText(/unwell on|not clearly different/);
-  await page.unrouteAll();
   await countsCard.getByRole('button', { name: 'Try again' }).click();
   await expect(countsCard).toContainText('not clearly different');
   await expect(countsCard).toContainText('Logged on 30 of 35 days. Days without a log count as not unwell.');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 it('acceptance check 3: counts are computed correctly', async () => {
